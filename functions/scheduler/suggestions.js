@@ -1,0 +1,42 @@
+import { assertFixtureAction } from '../../league/fixtures/permissions.js';
+import { suggestSlots } from '../../league/scheduling/slotHints.js';
+import { suggestKickOffs } from '../../league/scheduling/suggestions.js';
+import { emptySchema } from '../../league/schemas/accounts.js';
+import { fixtureIdSchema } from '../../league/schemas/fixtures.js';
+import { loadFixture } from '../fixtures/applyTransition.js';
+import { selectUnscheduledFixtures } from '../store/queries.js';
+import { loadPlanningInput } from './planningInput.js';
+
+async function suggestTimes({ backend: { store, clock }, user, input }) {
+  const fixture = await loadFixture(store, input.fixtureId);
+  const { tournamentsById, playersById, now } = await loadPlanningInput(
+    store,
+    [fixture],
+    clock.getNow(),
+  );
+  const context = {
+    fixture,
+    tournament: tournamentsById[fixture.tournamentId],
+    playersById,
+    userId: user.id,
+    now,
+  };
+  assertFixtureAction('proposeTime', context);
+  const suggestions = suggestKickOffs(context).map(({ kickOffAt, ...extensions }) => ({
+    kickOff: new Date(kickOffAt).toISOString(),
+    ...extensions,
+  }));
+  return { suggestions };
+}
+
+async function suggestAvailability({ backend: { store, clock }, user }) {
+  const fixtures = await store.findDocuments(selectUnscheduledFixtures([user.id]));
+  const input = await loadPlanningInput(store, fixtures, clock.getNow());
+  if (input.fixtures.length === 0) return { slots: [], unlockedCount: 0 };
+  return suggestSlots({ ...input, userId: user.id });
+}
+
+export const suggestionActions = {
+  suggestTimes: { schema: fixtureIdSchema, rateLimit: 'planning', execute: suggestTimes },
+  suggestSlots: { schema: emptySchema, rateLimit: 'planning', execute: suggestAvailability },
+};

@@ -1,0 +1,67 @@
+import shuffle from 'lodash/shuffle.js';
+import { getStandingsId, listDivisionIds } from '../../league/documentIds.js';
+import { isInOpenSeason } from '../../league/fixtures/fixture.js';
+import { applySeasonClose } from '../../league/fixtures/rosterChanges.js';
+import { pairRoundRobin } from '../../league/pairing.js';
+import { listActiveIds } from '../../league/standings.js';
+import { saveFixtureChanges, saveNewFixtures } from '../fixtures/saveFixtures.js';
+import { selectOpenFixtures } from '../store/queries.js';
+
+async function voidClosedFixtures(transaction, tournamentId, fixtureIds) {
+  const tournament = await transaction.getDocument('tournaments', tournamentId);
+  const fixtures = await transaction.getDocuments('fixtures', fixtureIds);
+  const changes = fixtures
+    .filter((fixture) => fixture.status !== 'void' && !isInOpenSeason(fixture, tournament))
+    .map((before) => ({ before, after: applySeasonClose(before, transaction.now) }));
+  await saveFixtureChanges(transaction, changes, { defersScheduling: true });
+}
+
+async function pairDivision(transaction, tournamentId, divisionId) {
+  const [tournament, division] = await Promise.all([
+    transaction.getDocument('tournaments', tournamentId),
+    transaction.getDocument('divisions', divisionId),
+  ]);
+  if (tournament.status !== 'active' || division.pairedSeasonNumber === tournament.seasonNumber)
+    return;
+  const table = await transaction.getDocument(
+    'standings',
+    getStandingsId(divisionId, tournament.seasonNumber),
+  );
+  // Shuffled, so that the extra home match of an uneven leg doesn't follow the alphabet.
+  saveNewFixtures(
+    transaction,
+    tournament,
+    table,
+    pairRoundRobin(shuffle(listActiveIds(table.rows)), tournament.legs),
+  );
+  transaction.saveDocument('divisions', {
+    ...division,
+    pairedSeasonNumber: tournament.seasonNumber,
+  });
+}
+
+async function markSetupComplete(transaction, { id, seasonNumber, status }) {
+  const tournament = await transaction.getDocument('tournaments', id);
+  const isSuperseded = tournament.seasonNumber !== seasonNumber || tournament.status !== status;
+  if (isSuperseded || tournament.seasonSetupDueAt === null) return;
+  transaction.saveDocument('tournaments', { ...tournament, seasonSetupDueAt: null });
+  transaction.enqueueTask('schedulePlayers', tournament.memberIds);
+}
+
+/**
+ * Voids the closed season's open fixtures and creates the new season's, one division per commit.
+ * Idempotent: the scheduled run resumes it while `seasonSetupDueAt` is set.
+ */
+export async function completeSeasonSetup({ store }, tournamentId) {
+  const tournament = await store.getDocument('tournaments', tournamentId);
+  if (!tournament?.seasonSetupDueAt) return;
+  const closedSeasonNumber = tournament.seasonNumber - (tournament.status === 'finished' ? 0 : 1);
+  for (const divisionId of listDivisionIds(tournament)) {
+    const fixtureIds = await store.findIds(selectOpenFixtures(divisionId, closedSeasonNumber));
+    await store.runTransaction(async (transaction) => {
+      await voidClosedFixtures(transaction, tournamentId, fixtureIds);
+      await pairDivision(transaction, tournamentId, divisionId);
+    });
+  }
+  await store.runTransaction((transaction) => markSetupComplete(transaction, tournament));
+}
