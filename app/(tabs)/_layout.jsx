@@ -1,0 +1,9 @@
+import TabNavigator from '../../components/shell/TabNavigator';
+import { usePushDelivery } from '../../hooks/useNotifications';
+import { usePendingInvite } from '../../hooks/usePendingInvite';
+
+export default function TabsLayout() {
+  usePushDelivery();
+  usePendingInvite();
+  return <TabNavigator />;
+}

@@ -1,0 +1,5 @@
+import FollowListScreen from '../../../components/players/FollowListScreen';
+
+export default function FollowersScreen() {
+  return <FollowListScreen direction="followers" title="Followers" emptyTitle="No followers yet" />;
+}

@@ -1,0 +1,7 @@
+import FollowListScreen from '../../../components/players/FollowListScreen';
+
+export default function FollowingScreen() {
+  return (
+    <FollowListScreen direction="following" title="Following" emptyTitle="Not following anyone" />
+  );
+}

@@ -1,0 +1,104 @@
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+import { disableMaintenanceNotice, GiftedChat } from 'react-native-gifted-chat';
+import { tw } from '../../constants/theme';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { useBlockedIds, useMessages } from '../../hooks/useChat';
+import { useProfile } from '../../hooks/useSession';
+import { Button, DataBoundary, EmptyState } from '../ui';
+import Composer from './Composer';
+import MessageBubble from './MessageBubble';
+
+disableMaintenanceNotice();
+
+const toGiftedMessage = (message) => ({
+  ...message,
+  _id: message.clientId,
+  text: message.body,
+  user: { _id: message.senderId },
+});
+
+// MessageBubble draws the day headings, in the profile's time zone rather than the device's.
+const renderNothing = () => null;
+
+export default function Thread({ conversationId, isGroup, canModerate, lockReason }) {
+  const { id: userId } = useProfile();
+  const result = useMessages(conversationId);
+  const blockedIds = useBlockedIds().data ?? [];
+  const bottomInset = useBottomInset();
+  const containerRef = useRef(null);
+  const listRef = useRef(null);
+  // The keyboard-avoiding view needs its own distance from the top of the window.
+  const [windowOffset, setWindowOffset] = useState(0);
+  const measureOffset = () => containerRef.current?.measureInWindow((_, y) => setWindowOffset(y));
+
+  const sendAndScroll = async (body) => {
+    await result.sendMessage(body);
+    listRef.current?.scrollToOffset({ offset: 0 });
+  };
+
+  return (
+    <View
+      ref={containerRef}
+      onLayout={measureOffset}
+      style={tw.style('flex-1 bg-white', { paddingBottom: bottomInset })}
+    >
+      {result.data?.length === 0 && (
+        <View style={tw`absolute inset-x-0`}>
+          <EmptyState
+            icon="chatbubbles"
+            title="No messages yet"
+            message={
+              isGroup
+                ? 'Only members can read this chat.'
+                : 'Only the two of you can read this chat.'
+            }
+          />
+        </View>
+      )}
+      <DataBoundary result={result} missingTitle="This chat isn’t available">
+        {(messages) => (
+          <GiftedChat
+            disableKeyboardProvider
+            isDayAnimationEnabled={false}
+            colorScheme="light"
+            user={{ _id: userId }}
+            messages={messages
+              .filter((message) => !(isGroup && blockedIds.includes(message.senderId)))
+              .map(toGiftedMessage)}
+            messagesContainerRef={listRef}
+            keyboardAvoidingViewProps={{
+              behavior: 'padding',
+              keyboardVerticalOffset: windowOffset,
+            }}
+            listProps={{ keyboardShouldPersistTaps: 'handled' }}
+            loadEarlierMessagesProps={{
+              isAvailable: result.hasMore,
+              isLoading: result.isLoadingMore,
+              isInfiniteScrollEnabled: true,
+              onPress: result.loadMore,
+            }}
+            renderLoadEarlier={() => (
+              <Button
+                label="Earlier messages"
+                variant="link"
+                isBusy={result.isLoadingMore}
+                onPress={result.loadMore}
+              />
+            )}
+            renderDay={renderNothing}
+            renderMessage={({ currentMessage, previousMessage }) => (
+              <MessageBubble
+                message={currentMessage}
+                previousMessage={previousMessage}
+                isGroup={isGroup}
+                canModerate={canModerate}
+              />
+            )}
+            renderInputToolbar={<Composer lockReason={lockReason} onSubmit={sendAndScroll} />}
+          />
+        )}
+      </DataBoundary>
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import { getFixturePath } from '../../constants/paths';
+import { goBack } from '../../utils/navigation';
+import { ActionButton, Section } from '../ui';
+import KickOffForm from './KickOffForm';
+import SuggestionList from './SuggestionList';
+
+export default function ProposalForm({ context }) {
+  const { fixture } = context;
+  const closeScreen = () => goBack(getFixturePath(fixture.id));
+  return (
+    <>
+      <ActionButton
+        label="Ask to play now"
+        icon="flash"
+        variant="secondary"
+        action="proposeTime"
+        input={{ fixtureId: fixture.id }}
+        onSuccess={closeScreen}
+      />
+      <SuggestionList fixture={fixture} onProposed={closeScreen} />
+      <Section title="Pick your own">
+        <KickOffForm context={context} action="proposeTime" submitLabel="Send proposal" />
+      </Section>
+    </>
+  );
+}

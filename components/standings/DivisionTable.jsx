@@ -1,0 +1,103 @@
+import { useRef } from 'react';
+import { View } from 'react-native';
+import { tw } from '../../constants/theme';
+import { useProfile } from '../../hooks/useSession';
+import { listTableNotes } from '../../utils/tableText';
+import ChampionBanner from '../seasons/ChampionBanner';
+import { AppText, Card, Icon, IconButton, SheetTrigger } from '../ui';
+import ShareTableMenu from './ShareTableMenu';
+import StandingRow from './StandingRow';
+import { COLUMNS, MAX_CELL_FONT_SCALE, ZONES } from './tableLayout';
+
+function ColumnHeadings() {
+  return (
+    <View aria-hidden style={tw`flex-row pb-1.5 pl-8 pr-1.5`}>
+      <AppText variant="eyebrow" maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} style={tw`flex-1`}>
+        Player
+      </AppText>
+      {COLUMNS.map(({ heading, width }) => (
+        <AppText
+          key={heading}
+          variant="eyebrow"
+          maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+          style={tw.style('text-center', { width })}
+        >
+          {heading}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+function TableFooter({ table }) {
+  const zoneNames = Object.keys(ZONES).filter((name) =>
+    table.rows.some((row) => row.zone === name),
+  );
+  const notes = table.rows.length === 0 ? ['No players in this division.'] : listTableNotes(table);
+  if (zoneNames.length === 0 && notes.length === 0) return null;
+  return (
+    <View style={tw`gap-1 border-t border-gray-100 px-3 py-2`}>
+      <View style={tw`flex-row gap-4`}>
+        {zoneNames.map((name) => (
+          <View key={name} style={tw`flex-row items-center gap-1`}>
+            <Icon name={ZONES[name].icon} size={12} color={ZONES[name].color} />
+            <AppText variant="meta">{ZONES[name].label}</AppText>
+          </View>
+        ))}
+      </View>
+      {notes.map((note, index) => (
+        <AppText key={index} variant="meta">
+          {note}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+export default function DivisionTable({ tournament, table }) {
+  const { id: userId } = useProfile();
+  const cardRef = useRef(null);
+  return (
+    <>
+      <ChampionBanner table={table} />
+      <View role="group" aria-label={table.divisionName}>
+        <Card ref={cardRef} collapsable={false} isFlush>
+          <View style={tw`p-3 pr-16`}>
+            <AppText variant="heading" role="heading" aria-level={2}>
+              {table.divisionName}
+            </AppText>
+            <AppText variant="meta" numberOfLines={1}>
+              Season {table.seasonNumber} · {tournament.name}
+            </AppText>
+          </View>
+          <ColumnHeadings />
+          {table.rows.map((row, index) => (
+            <StandingRow
+              key={row.userId}
+              row={row}
+              position={index + 1}
+              isOwn={row.userId === userId}
+            />
+          ))}
+          <TableFooter table={table} />
+        </Card>
+        {/* Outside the card, so that the shared picture doesn't include it. */}
+        <SheetTrigger
+          as={IconButton}
+          icon="share-outline"
+          label={`Share ${table.divisionName}`}
+          sheetTitle="Share"
+          renderPanel={(close) => (
+            <ShareTableMenu
+              tournament={tournament}
+              table={table}
+              cardRef={cardRef}
+              onClose={close}
+            />
+          )}
+          style={tw`absolute right-3 top-3`}
+        />
+      </View>
+    </>
+  );
+}

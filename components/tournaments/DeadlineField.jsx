@@ -1,0 +1,21 @@
+import { useNow } from '../../hooks/useNow';
+import { useProfile } from '../../hooks/useSession';
+import { getDeadlineRange, MINUTE_MS } from '../../league/time';
+import { DatePicker, FormControl } from '../ui';
+
+export const DEFAULT_SEASON_DAYS = 56;
+
+export default function DeadlineField({ form }) {
+  const { timeZone } = useProfile();
+  const now = useNow(15 * MINUTE_MS);
+  return (
+    <FormControl
+      as={DatePicker}
+      form={form}
+      name="deadline"
+      heading="Season deadline"
+      hint="Matches are booked up to the end of this day."
+      {...getDeadlineRange(now, timeZone)}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import isEqual from 'lodash/isEqual';
+import pick from 'lodash/pick';
+import pickBy from 'lodash/pickBy';
+import { useState } from 'react';
+import { getTournamentPath } from '../../constants/paths';
+import { useActionCaller } from '../../hooks/useRequest';
+import { useRequestForm } from '../../hooks/useRequestForm';
+import { useStandings } from '../../hooks/useTournaments';
+import { updateTournamentSchema } from '../../league/schemas/tournaments';
+import { goBack } from '../../utils/navigation';
+import { DataBoundary, DiscardGuard, SubmitButton, TextField } from '../ui';
+import TournamentFields from './TournamentFields';
+
+function LoadedSettingsForm({ tournament, tables }) {
+  const callServer = useActionCaller();
+  const tournamentId = tournament.id;
+  const [initialValues] = useState({
+    ...pick(tournament, Object.keys(updateTournamentSchema.shape)),
+    tournamentId,
+    divisionNames: tables.map((table) => table.divisionName),
+  });
+  // Only edited fields are sent, so that another admin's concurrent edit survives.
+  const pickEdited = (values) =>
+    pickBy(values, (value, name) => !isEqual(value, initialValues[name]));
+  const form = useRequestForm({
+    schema: updateTournamentSchema,
+    defaultValues: initialValues,
+    sendRequest: (values) =>
+      callServer('updateTournament', { ...pickEdited(values), tournamentId }),
+    onSuccess: () => goBack(getTournamentPath(tournamentId)),
+  });
+  return (
+    <>
+      <TournamentFields form={form} tournament={tournament} />
+      <TextField
+        form={form}
+        name="houseRules"
+        label="House rules"
+        hint="Shown to everyone under the table."
+        multiline
+      />
+      {initialValues.divisionNames.map((_, index) => (
+        <TextField
+          key={index}
+          form={form}
+          name={`divisionNames.${index}`}
+          label={`Division ${index + 1} name`}
+        />
+      ))}
+      <SubmitButton form={form} label="Save changes" />
+      <DiscardGuard form={form} />
+    </>
+  );
+}
+
+export default function SettingsForm({ tournament }) {
+  const standings = useStandings(tournament);
+  return (
+    <DataBoundary result={standings}>
+      {(tables) => <LoadedSettingsForm tournament={tournament} tables={tables} />}
+    </DataBoundary>
+  );
+}

@@ -1,0 +1,47 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { createContext, use, useEffect, useState } from 'react';
+import { subscribeToAuthUser } from '../firebase/auth';
+import { openAccount } from '../firebase/offline/account';
+import { clearOtherAccounts } from '../firebase/offline/accountStorage';
+import { useServices } from './services';
+
+const AccountContext = createContext(undefined);
+
+// networkMode "always" makes an offline request fail; by default it would wait for a connection.
+const QUERY_DEFAULTS = {
+  queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false },
+  mutations: { networkMode: 'always' },
+};
+
+export function AccountProvider({ children }) {
+  const { client } = useServices();
+  const [account, setAccount] = useState(undefined);
+  const [queryClient] = useState(() => new QueryClient({ defaultOptions: QUERY_DEFAULTS }));
+
+  useEffect(() => {
+    let current = null;
+    const closeAccount = () => {
+      current?.close();
+      queryClient.clear();
+    };
+    const unsubscribe = subscribeToAuthUser(client, (authUser) => {
+      closeAccount();
+      clearOtherAccounts(authUser?.userId);
+      current = authUser && openAccount(client, authUser);
+      setAccount(current);
+    });
+    return () => {
+      unsubscribe();
+      closeAccount();
+    };
+  }, [client, queryClient]);
+
+  return (
+    <QueryClientProvider client={queryClient}>
+      <AccountContext value={account}>{children}</AccountContext>
+    </QueryClientProvider>
+  );
+}
+
+/** Undefined until the stored sign-in is restored, and null when signed out. */
+export const useAccount = () => use(AccountContext);

@@ -1,0 +1,71 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { isPermissionDenied } from '../errors';
+import { Observable } from './observable';
+
+/** An unobserved listener stays open this long, so that returning to a screen costs no reads. */
+const IDLE_TIMEOUT_MS = 60_000;
+const RETRY_DELAY_MS = 10_000;
+
+/** One shared listener with its offline mirror. State is `{ data, error }`; `data` starts undefined. */
+export class LiveQuery extends Observable {
+  constructor({ subscribeToServer, mirror, mirrorKey, onStatusChange, onIdle }) {
+    super({ data: undefined, error: null });
+    Object.assign(this, { subscribeToServer, mirror, mirrorKey, onStatusChange, onIdle });
+  }
+
+  handleListenerChange() {
+    clearTimeout(this.idleTimer);
+    if (this.isDisposed) return;
+    if (this.listeners.size === 0) {
+      this.idleTimer = setTimeout(this.onIdle, IDLE_TIMEOUT_MS);
+    } else if (!this.unsubscribeFromServer) {
+      this.connect();
+      this.restoreFromMirror();
+    }
+  }
+
+  connect = () => {
+    this.disconnect();
+    this.unsubscribeFromServer = this.subscribeToServer(this.handleSnapshot, this.handleError);
+  };
+
+  disconnect() {
+    clearTimeout(this.retryTimer);
+    this.unsubscribeFromServer?.();
+    this.unsubscribeFromServer = null;
+  }
+
+  dispose() {
+    this.isDisposed = true;
+    clearTimeout(this.idleTimer);
+    this.disconnect();
+  }
+
+  async restoreFromMirror() {
+    const data = this.mirrorKey ? await this.mirror.readEntry(this.mirrorKey) : undefined;
+    const isNeeded = this.state.data === undefined && !isPermissionDenied(this.state.error);
+    if (isNeeded && data !== undefined) this.setState({ ...this.state, data });
+  }
+
+  handleSnapshot = ({ data, isFromCache }) => {
+    this.onStatusChange(isFromCache ? 'cached' : 'synced');
+    // The SDK's memory cache is empty or partial, so it never replaces the mirror.
+    if (isFromCache) return;
+    // Unchanged documents keep their identity, so their rows don't re-render.
+    this.setState({ data: replaceEqualDeep(this.state.data, data), error: null });
+    if (this.mirrorKey) this.mirror.writeEntry(this.mirrorKey, data);
+  };
+
+  handleError = (error) => {
+    this.disconnect();
+    if (isPermissionDenied(error)) {
+      // Access has ended, so the local copy goes too.
+      this.setState({ data: undefined, error });
+      if (this.mirrorKey) this.mirror.removeEntry(this.mirrorKey);
+      return;
+    }
+    this.setState({ ...this.state, error });
+    this.onStatusChange('failed');
+    this.retryTimer = setTimeout(this.connect, RETRY_DELAY_MS);
+  };
+}

@@ -1,0 +1,103 @@
+import { useIsFocused } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { getConversationPath } from '../constants/paths';
+import { useAccount } from '../context/account';
+import { useIsOffline } from '../context/connection';
+import { useServices } from '../context/services';
+import { callAction } from '../firebase/actions';
+import { listUnsent } from '../firebase/offline/messageQueue';
+import * as queries from '../firebase/queries/chat';
+import { useIsAppActive } from './useIsAppActive';
+import { mapResult, useLiveData, useLivePages } from './useLiveData';
+import { useObservable } from './useObservable';
+import { usePlayerSummary } from './usePlayers';
+import { useAction } from './useRequest';
+
+export const useConversation = (conversationId) =>
+  useLiveData(queries.selectConversation(conversationId));
+
+export const useConversations = () =>
+  useLivePages(queries.selectDirectConversations(useAccount().userId), 15);
+
+export const useUnreadCounts = () =>
+  useLiveData(queries.selectUnreadCounts(useAccount().userId)).data?.byConversation ?? {};
+
+export const useIsModerator = () =>
+  Boolean(useLiveData(queries.selectModerator(useAccount().userId)).data);
+
+export const useModeratorReports = () => useLivePages(queries.selectAbuseReports(null), 10);
+
+export const useUnsentMessageCount = () =>
+  listUnsent(useObservable(useAccount().messageQueue)).length;
+
+export function useConversationPartner(conversation) {
+  const { userId } = useAccount();
+  return usePlayerSummary(conversation?.memberIds.find((memberId) => memberId !== userId));
+}
+
+/** `run({ userId })` opens the direct conversation with that player. */
+export function useConversationOpener() {
+  return useAction('openConversation', {
+    onSuccess: ({ conversationId }) => router.push(getConversationPath(conversationId)),
+  });
+}
+
+export function useBlockedIds() {
+  return mapResult(useLiveData(queries.selectBlocks(useAccount().userId)), (blocks) =>
+    blocks.map((block) => block.blockedId),
+  );
+}
+
+/** A conversation's stored and queued messages, newest first. */
+export function useMessages(conversationId) {
+  const { clock } = useServices();
+  const { userId, messageQueue } = useAccount();
+  const isOffline = useIsOffline();
+  const result = useLivePages(queries.selectMessages(conversationId), 25);
+  const stored = result.data;
+  const queued = useObservable(messageQueue).filter(
+    (message) =>
+      message.conversationId === conversationId &&
+      !stored?.some(({ id }) => id === message.clientId),
+  );
+
+  useEffect(() => {
+    if (stored) messageQueue.acknowledge(stored.map((message) => message.id));
+  }, [messageQueue, stored]);
+  useEffect(() => messageQueue.observeConversation(conversationId), [messageQueue, conversationId]);
+
+  return {
+    ...result,
+    // Offline with nothing mirrored, the thread still accepts messages.
+    data:
+      stored || (isOffline && !result.error) ? [...queued.reverse(), ...(stored ?? [])] : undefined,
+    sendMessage: (body) =>
+      messageQueue.enqueue({
+        conversationId,
+        clientId: randomUUID(),
+        senderId: userId,
+        body,
+        createdAt: clock.getNow(),
+      }),
+  };
+}
+
+/** Marks a direct conversation as read while it is on screen. */
+export function useReadReceipt(conversation) {
+  const { client } = useServices();
+  const isFocused = useIsFocused();
+  const isAppActive = useIsAppActive();
+  const isOffline = useIsOffline();
+  const conversationId = conversation.id;
+  const messageId = conversation.lastMessage?.id;
+  const shouldMarkRead =
+    useUnreadCounts()[conversationId] > 0 && isFocused && isAppActive && !isOffline;
+
+  useEffect(() => {
+    // After a failure the conversation stays unread, and the next visit marks it.
+    if (shouldMarkRead && messageId)
+      callAction(client, 'markConversationRead', { conversationId, messageId }).catch(() => {});
+  }, [client, conversationId, messageId, shouldMarkRead]);
+}
