@@ -1,13 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync, rmSync } from 'node:fs';
 import { bundleFunctions } from './bundleFunctions.js';
-
-const EXPO_ENVIRONMENT = {
-  EXPO_OFFLINE: '1',
-  EXPO_NO_TELEMETRY: '1',
-  EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
-  EXPO_UNSTABLE_TREE_SHAKING: '1',
-};
+import { EXPORT_ENVIRONMENT } from './exportEnvironment.js';
 
 function exportApp(platform, ...options) {
   execFileSync(
@@ -15,7 +9,7 @@ function exportApp(platform, ...options) {
     ['export', '--platform', platform, '--output-dir', `dist/${platform}`, ...options],
     {
       stdio: 'inherit',
-      env: { ...process.env, ...EXPO_ENVIRONMENT },
+      env: { ...process.env, ...EXPORT_ENVIRONMENT },
     },
   );
 }

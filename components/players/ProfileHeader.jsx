@@ -18,7 +18,7 @@ function VisitorButtons({ userId }) {
     <View style={tw`flex-row gap-3 self-stretch`}>
       <Button
         label={isFollowing ? 'Unfollow' : 'Follow'}
-        variant={isFollowing ? 'onDark' : 'primary'}
+        variant={isFollowing ? 'secondary' : 'primary'}
         isCompact
         disabled={isFollowing === undefined}
         isBusy={followChange.isPending}
@@ -27,7 +27,7 @@ function VisitorButtons({ userId }) {
       />
       <Button
         label="Message"
-        variant="onDark"
+        variant="secondary"
         isCompact
         isBusy={conversationOpener.isPending}
         onPress={() => conversationOpener.run({ userId })}
@@ -40,7 +40,9 @@ function VisitorButtons({ userId }) {
 export default function ProfileHeader({ player, isOwn }) {
   const counts = useFollowCounts(player.id);
   return (
-    <View style={tw`-mx-4 -mt-4 items-center gap-1 rounded-b-[36px] bg-green-100 px-6 py-6`}>
+    <View
+      style={tw`-mx-4 -mt-4 items-center gap-1 rounded-b-[36px] border-b border-green-200 bg-green-50 px-6 py-6`}
+    >
       <View style={tw`rounded-full border-4 border-white`}>
         <Avatar player={player} size={88} />
       </View>
@@ -65,7 +67,7 @@ export default function ProfileHeader({ player, isOwn }) {
         <Button
           label="Edit profile"
           icon="pencil"
-          variant="onDark"
+          variant="secondary"
           isCompact
           onPress={() => router.push(PATHS.editProfile)}
         />

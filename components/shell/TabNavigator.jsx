@@ -7,6 +7,8 @@ import { TabExitGuardContext } from '../../context/tabExitGuard';
 import { useUnreadCounts } from '../../hooks/useChat';
 import { Icon } from '../ui';
 
+const INACTIVE_COLOR = 'green-300';
+
 const TABS = [
   { name: 'index', title: 'Home', icon: 'home' },
   { name: 'schedule', title: 'Schedule', icon: 'calendar' },
@@ -18,7 +20,7 @@ const TABS = [
 const getBarOptions = (bottomInset) => ({
   headerShown: false,
   tabBarActiveTintColor: 'white',
-  tabBarInactiveTintColor: tw.color('green-300'),
+  tabBarInactiveTintColor: tw.color(INACTIVE_COLOR),
   tabBarAllowFontScaling: false,
   tabBarLabelPosition: 'below-icon',
   tabBarLabelStyle: tw`font-strong text-[11px] leading-[15px]`,
@@ -34,8 +36,12 @@ const getTabOptions = ({ title, icon }, badgeCount) => ({
   title,
   tabBarBadge: badgeCount || undefined,
   tabBarAccessibilityLabel: badgeCount ? `${title}, ${badgeCount} unread` : title,
-  tabBarIcon: ({ color, focused }) => (
-    <Icon name={focused ? icon : `${icon}-outline`} size={24} color={color} />
+  tabBarIcon: ({ focused }) => (
+    <Icon
+      name={focused ? icon : `${icon}-outline`}
+      size={24}
+      color={focused ? 'white' : INACTIVE_COLOR}
+    />
   ),
 });
 

@@ -1,5 +1,5 @@
-import { createHash } from 'node:crypto';
 import apn from '@parse/node-apn';
+import { deriveId } from '../store/deriveId.js';
 
 const UNREGISTERED_REASONS = ['Unregistered', 'ExpiredToken', 'BadDeviceToken'];
 
@@ -14,7 +14,7 @@ export function createApnsChannel(getProvider, topic) {
         sound: 'default',
         expiry: Math.floor(staleAt / 1000),
         // Makes a redelivery replace the first notification. APNs allows 64 bytes.
-        collapseId: createHash('sha256').update(alertId).digest('hex'),
+        collapseId: deriveId(alertId),
         // expo-notifications exposes the payload's "body" key as the notification's data.
         payload: { body: data },
       });

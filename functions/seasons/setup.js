@@ -1,10 +1,11 @@
-import shuffle from 'lodash/shuffle.js';
+import sortBy from 'lodash/sortBy.js';
 import { getStandingsId, listDivisionIds } from '../../league/documentIds.js';
 import { isInOpenSeason } from '../../league/fixtures/fixture.js';
 import { applySeasonClose } from '../../league/fixtures/rosterChanges.js';
 import { pairRoundRobin } from '../../league/pairing.js';
 import { listActiveIds } from '../../league/standings.js';
 import { saveFixtureChanges, saveNewFixtures } from '../fixtures/saveFixtures.js';
+import { deriveId } from '../store/deriveId.js';
 import { selectOpenFixtures } from '../store/queries.js';
 
 async function voidClosedFixtures(transaction, tournamentId, fixtureIds) {
@@ -27,13 +28,9 @@ async function pairDivision(transaction, tournamentId, divisionId) {
     'standings',
     getStandingsId(divisionId, tournament.seasonNumber),
   );
-  // Shuffled, so that the extra home match of an uneven leg doesn't follow the alphabet.
-  saveNewFixtures(
-    transaction,
-    tournament,
-    table,
-    pairRoundRobin(shuffle(listActiveIds(table.rows)), tournament.legs),
-  );
+  // A reproducible shuffle, so that an uneven leg's extra home match doesn't follow the alphabet.
+  const playerIds = sortBy(listActiveIds(table.rows), (userId) => deriveId(table.id, userId));
+  saveNewFixtures(transaction, tournament, table, pairRoundRobin(playerIds, tournament.legs));
   transaction.saveDocument('divisions', {
     ...division,
     pairedSeasonNumber: tournament.seasonNumber,

@@ -40,6 +40,7 @@ export function createTable(transaction, tournament, division, entrants) {
     divisionName: division.name,
     tier: division.tier,
     roundCount: 0,
+    fixtureCount: 0,
     isFinal: false,
     championId: null,
     adjustments: [],

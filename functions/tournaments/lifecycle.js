@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { listDivisionIds } from '../../league/documentIds.js';
 import { assertRule } from '../../league/ruleViolation.js';
 import { createTournamentSchema, tournamentIdSchema } from '../../league/schemas/tournaments.js';
@@ -7,20 +6,17 @@ import { assertRole } from '../../league/roles.js';
 import { wrapInTransaction } from '../api/wrapInTransaction.js';
 import { releaseImage } from '../images/attachments.js';
 import { addMember } from '../roster/joining.js';
+import { deriveId } from '../store/deriveId.js';
 import { selectTournamentMemberships } from '../store/queries.js';
 import { requireRole } from './access.js';
 import { deleteDraftDivisions, syncDivisions } from './divisions.js';
 import { issueJoinCode } from './joinCodes.js';
 import { replaceIcon } from './settings.js';
 
-function deriveTournamentId(userId, requestId) {
-  return createHash('sha256').update(`${userId}/${requestId}`).digest('hex').slice(0, 24);
-}
-
 async function createTournament(transaction, request) {
   const { user, input } = request;
   const { requestId = transaction.generateId('tournaments'), ...settings } = input;
-  const id = deriveTournamentId(user.id, requestId);
+  const id = deriveId(user.id, requestId);
   const [existing, internals] = await Promise.all([
     transaction.getDocument('tournaments', id),
     transaction.getDocument('tournamentInternals', id),

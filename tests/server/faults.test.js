@@ -1,0 +1,196 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import range from 'lodash/range.js';
+import { handleFollowWrite } from '../../functions/follows/followTrigger.js';
+import { DUE_BATCH_SIZE } from '../../functions/jobs/dueWork.js';
+import { runJob } from '../../functions/jobs/tasks.js';
+import { handleAvailabilityWrite } from '../../functions/scheduler/availabilityTrigger.js';
+import { HOUR_MS, MINUTE_MS } from '../../league/time.js';
+import { assertInvariants } from '../support/invariants.js';
+import {
+  createActiveLeague,
+  createDraft,
+  createReportedMatch,
+  TUESDAY_EVENING,
+} from '../support/scenarios.js';
+import { TestServer } from '../support/testServer.js';
+
+/** Makes the transaction after `successCount` successful ones fail, once. */
+function injectTransactionFailure(context, server, successCount) {
+  const { mock } = context.mock.method(server.store, 'runTransaction');
+  mock.mockImplementationOnce(
+    () => Promise.reject(new Error('Injected transaction failure')),
+    successCount,
+  );
+}
+
+test('availability triggers delivered twice and in reverse leave the latest state', async () => {
+  const { server, owner, players, getMembership, listFixtures } = await createActiveLeague();
+  const events = [await owner.saveAvailability(TUESDAY_EVENING), await owner.saveAvailability([])];
+  await players[1].saveAvailability(TUESDAY_EVENING);
+  for (const event of events.reverse()) await handleAvailabilityWrite(server, event);
+  assert.deepEqual(
+    [(await getMembership(owner)).hasAvailability, (await listFixtures())[0].status],
+    [false, 'unscheduled'],
+  );
+});
+
+test('job triggers delivered twice and in reverse send each push once', async () => {
+  const { server, owner, callAsOwner } = await createDraft({ slots: TUESDAY_EVENING });
+  await callAsOwner('activateTournament');
+  const jobs = [];
+  for (let generation = 0; generation < 3; generation += 1) {
+    jobs.unshift(...(await server.findDocuments('jobs')));
+    await Promise.all([...jobs, ...jobs].map((job) => runJob(server, job)));
+  }
+  assert.equal(owner.listPushes('fixture').length, 1);
+});
+
+test('a follow trigger that arrives after its unfollow adds nobody', async () => {
+  const {
+    server,
+    players: [follower, followee],
+  } = await createDraft();
+  const follow = { followerId: follower.id, followeeId: followee.id };
+  await server.store.mergeFields('follows', 'follow', follow);
+  await handleFollowWrite(server, { id: 'follow', after: follow });
+  await server.store.deleteDocument('follows', 'follow');
+  await handleFollowWrite(server, { id: 'follow', before: follow });
+  await handleFollowWrite(server, { id: 'follow', after: follow });
+  assert.deepEqual((await server.store.getDocument('followLists', follower.id)).followeeIds, []);
+});
+
+test('overlapping runs over two leagues double-book nobody', async () => {
+  const first = await createDraft({ slots: TUESDAY_EVENING, legs: 2 });
+  const { server, players } = first;
+  const second = await createDraft({ server, players, legs: 2 });
+  for (const league of [first, second]) await league.callAsOwner('activateTournament');
+  await Promise.all(range(3).map(() => server.runDueWork()));
+  const { fixtures } = await assertInvariants(server);
+  assert.deepEqual(
+    fixtures.map(({ status }) => status),
+    Array(4).fill('scheduled'),
+  );
+});
+
+for (const successCount of [1, 2, 3]) {
+  test(`activation that fails after ${successCount} commits is resumed`, async (context) => {
+    const { server, callAsOwner, listFixtures } = await createDraft({
+      playerCount: 6,
+      divisionCount: 2,
+      slots: TUESDAY_EVENING,
+    });
+    injectTransactionFailure(context, server, successCount);
+    await assert.rejects(callAsOwner('activateTournament'), /Injected/);
+    await server.runDueWork();
+    assert.equal((await listFixtures({ status: 'scheduled' })).length, 7);
+  });
+
+  test(`a season close that fails after ${successCount} commits is resumed, with a join in between`, async (context) => {
+    const { server, code, callAsOwner, listFixtures } = await createActiveLeague({
+      playerCount: 6,
+      divisionCount: 2,
+      slots: TUESDAY_EVENING,
+    });
+    injectTransactionFailure(context, server, successCount);
+    await assert.rejects(
+      callAsOwner('closeSeason', { seasonNumber: 1, deadline: '2027-06-30' }),
+      /Injected/,
+    );
+    await (await server.createPlayer('Late')).callAction('joinTournament', { code });
+    await server.runDueWork();
+    assert.deepEqual(
+      [
+        (await listFixtures({ status: 'void' })).length,
+        (await listFixtures({ seasonNumber: 2 })).length,
+      ],
+      [7, 9],
+    );
+    await assertInvariants(server);
+  });
+
+  test(`account deletion that fails after ${successCount} commits is resumed`, async (context) => {
+    const { server, home, getFixture } = await createReportedMatch();
+    injectTransactionFailure(context, server, successCount);
+    await assert.rejects(home.callAction('deleteAccount'), /Injected/);
+    await server.runDueWork();
+    assert.equal((await getFixture()).homeGamerTag, 'Deleted player');
+    await assertInvariants(server);
+  });
+}
+
+test('a push that fails for an hour is delivered once afterwards', async () => {
+  const { server, away } = await createReportedMatch();
+  for (const minutes of range(0, 75, 5)) {
+    server.push.isFailing = minutes < 60;
+    await server.runDueWork();
+    server.now += 5 * MINUTE_MS;
+  }
+  assert.equal(away.listPushes('report').length, 1);
+});
+
+test('exactly one of a racing confirm and dispute succeeds', async () => {
+  const { server, away, score } = await createReportedMatch();
+  const results = await Promise.allSettled([
+    away.callAction('confirmResult', score),
+    away.callAction('disputeResult', { ...score, reason: 'No' }),
+  ]);
+  assert.deepEqual(results.map(({ status }) => status).sort(), ['fulfilled', 'rejected']);
+  await assertInvariants(server);
+});
+
+test('a confirm racing the auto-confirm counts once', async () => {
+  const { server, home, away, score } = await createReportedMatch();
+  server.now += 48 * HOUR_MS;
+  await Promise.allSettled([away.callAction('confirmResult', score), server.runDueWork()]);
+  assert.equal((await server.store.getDocument('playerStats', home.id)).played, 1);
+});
+
+test('a confirm racing a removal keeps the result', async () => {
+  const { server, home, away, score, callAsOwner, getTable } = await createReportedMatch();
+  await Promise.all([
+    away.callAction('confirmResult', score),
+    callAsOwner('removeMember', { userId: home.id }),
+  ]);
+  assert.equal((await getTable()).rows[0].points, 3);
+  await assertInvariants(server);
+});
+
+test('a malformed availability document blocks only its own player', async () => {
+  const { server, owner, callAsOwner, listFixtures } = await createDraft({
+    playerCount: 3,
+    slots: TUESDAY_EVENING,
+  });
+  await owner.saveAvailability([null, { weekday: 'Tue' }], {
+    away: [{ from: 7 }],
+    maxPerWeek: 'many',
+  });
+  await callAsOwner('activateTournament');
+  await server.runDueWork();
+  assert.deepEqual(
+    (await listFixtures()).map((fixture) => fixture.blockedReason ?? fixture.status).sort(),
+    ['no-availability', 'no-availability', 'scheduled'],
+  );
+});
+
+test('a corrupt tournament does not stop its players’ other league', async () => {
+  const corrupt = await createActiveLeague();
+  const { server, players } = corrupt;
+  const healthy = await createActiveLeague({ server, players });
+  await server.store.mergeFields('tournaments', corrupt.tournamentId, { deadlineAt: 'soon' });
+  for (const player of players) await player.saveAvailability(TUESDAY_EVENING);
+  assert.equal((await healthy.listFixtures())[0].status, 'scheduled');
+});
+
+test('due work beyond one batch is delegated to a job', async () => {
+  const server = new TestServer();
+  await server.store.runTransaction((transaction) => {
+    for (const index of range(DUE_BATCH_SIZE + 3))
+      transaction.saveDocument('images', { id: `image${index}`, expiresAt: server.now });
+  });
+  await server.runDueWork();
+  assert.deepEqual(
+    (await server.findDocuments('jobs')).map((job) => job.tasks.deleteImages.length),
+    [3],
+  );
+});
