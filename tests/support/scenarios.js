@@ -27,6 +27,7 @@ function createLeagueHandle(server, players, { tournamentId, code }) {
     code,
     listFixtures,
     findFixture,
+    findPlayer: (userId) => players.find((player) => player.id === userId),
     callAsOwner: (action, input) => owner.callAction(action, { tournamentId, ...input }),
     getTournament: () => server.store.getDocument('tournaments', tournamentId),
     getMembership: (player) =>

@@ -7,6 +7,7 @@ import { LOOPBACK_HOST, PORTS } from '../../dev/emulatorConfig.js';
 import { dispatchAction } from '../../functions/api/actions.js';
 import { handleMessageCreate } from '../../functions/chat/conversations.js';
 import { runDueWork } from '../../functions/jobs/dueWork.js';
+import { TASK_HANDLERS } from '../../functions/jobs/tasks.js';
 import { handleAvailabilityWrite } from '../../functions/scheduler/availabilityTrigger.js';
 import { DocumentStore } from '../../functions/store/documentStore.js';
 import { LONDON, NOW } from './defaults.js';
@@ -116,6 +117,18 @@ export class TestServer {
     if (isoInstant) this.now = Date.parse(isoInstant);
     const { errors } = await runDueWork(this);
     if (errors.length > 0) throw new AggregateError(errors, 'runDueWork reported failures');
+  }
+
+  /** Runs stored jobs, and the jobs that those create, as their trigger would. */
+  async deliverJobTriggers() {
+    // listDocuments keeps this polling out of countOperations.
+    const references = await this.store.db.collection('jobs').listDocuments();
+    if (references.length === 0) return;
+    await TASK_HANDLERS.runStoredJobs(
+      this,
+      references.map(({ id }) => id),
+    );
+    await this.deliverJobTriggers();
   }
 
   findDocuments(collection, fields = {}) {

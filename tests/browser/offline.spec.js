@@ -1,0 +1,58 @@
+import { createBookedMatch } from '../support/scenarios.js';
+import { expect, test } from './support/fixtures.js';
+import * as ui from './support/interactions.js';
+
+const VISITS = {
+  async table(page, { tournamentId, home }) {
+    await page.goto(`/tournaments/${tournamentId}`);
+    await ui.expectButton(page, new RegExp(`${home.gamerTag}, 0 points`));
+  },
+  async schedule(page) {
+    await page.goto('/schedule');
+    await ui.expectButton(page, /Tue 12 Jan, 20:00/);
+  },
+  async thread(page, { tournamentId }) {
+    await page.goto(`/tournaments/${tournamentId}`);
+    await ui.tapTab(page, 'Chat');
+    await ui.expectText(page, 'See you Tuesday');
+  },
+};
+
+for (const [name, visitScreen] of Object.entries(VISITS)) {
+  test(`the last ${name} shows after repeated cold starts with no connection`, async ({
+    server,
+    openPhone,
+  }) => {
+    const match = await createBookedMatch({ server });
+    await match.away.sendMessage(match.tournamentId, 'See you Tuesday');
+    const page = await openPhone(match.home);
+    await visitScreen(page, match);
+    await ui.restartWithoutBackend(page);
+    for (let startCount = 0; startCount < 2; startCount += 1) {
+      await visitScreen(page, match);
+      await ui.expectText(page, /^Offline$/);
+    }
+  });
+}
+
+test('saving availability is disabled offline and enabled on reconnection', async ({
+  server,
+  openPhone,
+}) => {
+  const page = await openPhone(await server.createPlayer('Painter'), '/availability');
+  await ui.findCheckbox(page, 'Weekday evenings').click();
+  await page.context().setOffline(true);
+  await ui.expectText(page, 'You need a connection to save.');
+  await expect(ui.findButton(page, 'Save')).toBeDisabled();
+  await page.context().setOffline(false);
+  await expect(ui.findButton(page, 'Save')).toBeEnabled();
+});
+
+test('reporting is disabled offline', async ({ server, openPhone }) => {
+  const { home, fixtureId } = await createBookedMatch({ server });
+  const page = await openPhone(home, `/fixtures/${fixtureId}/report`);
+  await ui.expectButton(page, 'Send report');
+  await page.context().setOffline(true);
+  await ui.expectText(page, 'You need a connection for this.');
+  await expect(ui.findButton(page, 'Send report')).toBeDisabled();
+});

@@ -1,0 +1,17 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from '../support/webServer.js';
+
+export default defineConfig({
+  globalSetup: '../support/webServer.js',
+  outputDir: '../../test-results',
+  // The server's clock is shared, so tests run one at a time.
+  workers: 1,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+});

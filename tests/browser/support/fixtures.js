@@ -1,0 +1,49 @@
+import { test as baseTest, expect } from '@playwright/test';
+import { setServerClock } from '../../../dev/launcher/controls.js';
+import { NOW, toIso } from '../../support/defaults.js';
+import { createLogin, EmulatedServer } from '../../support/emulatedServer.js';
+import { PHONE_CONTEXT } from '../../support/webServer.js';
+import { signIn } from './interactions.js';
+
+// Chromium logs each refused request, and Firestore each lost connection.
+const EXPECTED_CONSOLE_OUTPUT = /Failed to load resource|@firebase\/firestore/;
+
+export const test = baseTest.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern
+  async server({}, provide) {
+    const server = new EmulatedServer();
+    await setServerClock(toIso(NOW));
+    await provide(server);
+    await server.closePlayers();
+  },
+
+  /** `openPhone(player?, path?)` opens a separate browser profile. Any console warning fails the test. */
+  async openPhone({ browser, server }, provide) {
+    const contexts = [];
+    const problems = [];
+    await provide(async (player, path) => {
+      const context = await browser.newContext({ ...PHONE_CONTEXT, reducedMotion: 'reduce' });
+      contexts.push(context);
+      await context.clock.setSystemTime(server.now);
+      const page = await context.newPage();
+      page.on('pageerror', (error) => problems.push(error.stack));
+      page.on('console', (message) => {
+        if (
+          ['warning', 'error'].includes(message.type()) &&
+          !EXPECTED_CONSOLE_OUTPUT.test(message.text())
+        )
+          problems.push(message.text());
+      });
+      if (player) {
+        await page.goto('/sign-in');
+        await signIn(page, player);
+      }
+      if (path) await page.goto(path);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(problems).toEqual([]);
+  },
+});
+
+export { createLogin, expect };
