@@ -60,7 +60,7 @@ export function describeCardFooter(fixture, { id: userId, timeZone }, now) {
     case 'unscheduled':
       return {
         fact: describeUnscheduledReason(fixture),
-        prompt: isPlayer && fixture.blockedReason && 'Find a time',
+        prompt: isPlayer && 'Find a time',
       };
     case 'scheduled':
       return {

@@ -1,10 +1,10 @@
-import maxBy from 'lodash/maxBy.js';
+import orderBy from 'lodash/orderBy.js';
 import range from 'lodash/range.js';
-import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 import { getOpponentId } from '../outcomes.js';
 import { SLOTS_PER_DAY, toSlot, toSlotIndex } from './availability.js';
 import {
+  BOOKING_HORIZON_MS,
   createSchedules,
   getConstraints,
   KICK_OFF_STEP_MS,
@@ -23,26 +23,35 @@ function planWithSlots(input, slotIndexes) {
   return { schedulesById, decisions: planFixtures(changedInput, schedulesById) };
 }
 
-/** Each set of unpainted slots that would make a kick-off possible, with the fixtures it serves. */
-function listCandidates({ tournamentsById, userId }, { schedulesById, decisions }, paintedIndexes) {
+/** The kick-offs that only the player's own slots rule out. A deferred fixture needs one in the horizon. */
+function listOpponentKickOffs(
+  { tournamentsById, userId, now },
+  schedulesById,
+  { fixture, blockedReason },
+) {
+  const constraints = getConstraints(fixture, tournamentsById[fixture.tournamentId], schedulesById);
+  const deadlineAt = blockedReason ? constraints.deadlineAt : now + BOOKING_HORIZON_MS;
+  const { freeIntervals } = schedulesById[getOpponentId(fixture, userId)];
+  return listKickOffs({ ...constraints, deadlineAt }, freeIntervals).map((startAt) => ({
+    startAt,
+    endAt: startAt + constraints.durationMs,
+  }));
+}
+
+/** Each set of unpainted slots that would make a kick-off possible, with the decisions it could change. */
+function listCandidates(input, { schedulesById, decisions }, paintedIndexes) {
   const candidatesByKey = new Map();
-  for (const { fixture } of decisions.filter((decision) => decision.blockedReason)) {
-    const constraints = getConstraints(
-      fixture,
-      tournamentsById[fixture.tournamentId],
-      schedulesById,
-    );
-    const { freeIntervals } = schedulesById[getOpponentId(fixture, userId)];
-    for (const kickOffAt of listKickOffs(constraints, freeIntervals)) {
-      const instants = range(kickOffAt, kickOffAt + constraints.durationMs, KICK_OFF_STEP_MS);
+  for (const decision of decisions.filter(({ scheduledAt }) => scheduledAt === null)) {
+    for (const { startAt, endAt } of listOpponentKickOffs(input, schedulesById, decision)) {
+      const instants = range(startAt, endAt, KICK_OFF_STEP_MS);
       const coveredIndexes = uniq(
-        instants.map((instant) => schedulesById[userId].getSlotIndex(instant)),
+        instants.map((instant) => schedulesById[input.userId].getSlotIndex(instant)),
       );
       const slotIndexes = coveredIndexes.filter((index) => !paintedIndexes.includes(index));
       const key = slotIndexes.join();
       if (!candidatesByKey.has(key))
-        candidatesByKey.set(key, { slotIndexes, fixtureIds: new Set() });
-      candidatesByKey.get(key).fixtureIds.add(fixture.id);
+        candidatesByKey.set(key, { slotIndexes, decisions: new Set() });
+      candidatesByKey.get(key).decisions.add(decision);
     }
   }
   return [...candidatesByKey.values()];
@@ -54,23 +63,37 @@ function getTimeOfDayDistance(slotIndex, preferredIndexes) {
   return Math.min(...distances.map((distance) => Math.min(distance, SLOTS_PER_DAY - distance)));
 }
 
+/** Ranks by blocked fixtures per slot, then all fixtures per slot, then the player's usual time of day. */
 function chooseCandidate(candidates, slotBudget, preferredIndexes) {
-  const affordable = candidates.filter(
+  const withinBudget = candidates.filter(
     ({ slotIndexes }) => slotIndexes.length > 0 && slotIndexes.length <= slotBudget,
   );
-  const getDistance = ({ slotIndexes }) => getTimeOfDayDistance(slotIndexes[0], preferredIndexes);
-  // maxBy keeps the first maximum, so ties go to the time of day nearest the player's usual one.
-  return maxBy(
-    sortBy(affordable, getDistance),
-    ({ fixtureIds, slotIndexes }) => fixtureIds.size / slotIndexes.length,
+  const criteria = [
+    ({ decisions, slotIndexes }) =>
+      [...decisions].filter((decision) => decision.blockedReason).length / slotIndexes.length,
+    ({ decisions, slotIndexes }) => decisions.size / slotIndexes.length,
+    ({ slotIndexes }) => getTimeOfDayDistance(slotIndexes[0], preferredIndexes),
+  ];
+  return orderBy(withinBudget, criteria, ['desc', 'desc', 'asc'])[0];
+}
+
+/** 0 for blocked, 1 for deferred and 2 for booked. */
+function rankDecision({ blockedReason, scheduledAt }) {
+  if (blockedReason) return 0;
+  return scheduledAt === null ? 1 : 2;
+}
+
+/** The number of fixtures whose decision improved, less those whose decision got worse. */
+function countUnlocked(before, after) {
+  return after.decisions.reduce(
+    (count, decision, index) =>
+      count + Math.sign(rankDecision(decision) - rankDecision(before.decisions[index])),
+    0,
   );
 }
 
-const countBlocked = ({ decisions }) =>
-  decisions.filter((decision) => decision.blockedReason).length;
-
 /**
- * Greedy set cover: up to six unpainted slots that unblock the most fixtures of `input.userId`.
+ * Greedy set cover: up to six unpainted slots that unlock the most fixtures of `input.userId`.
  * `unlockedCount` is measured by running the planner with those slots painted.
  */
 export function suggestSlots(input) {
@@ -90,12 +113,9 @@ export function suggestSlots(input) {
     );
     if (!candidate) break;
     const nextPlan = planWithSlots(input, [...currentIndexes, ...candidate.slotIndexes]);
-    if (countBlocked(nextPlan) >= countBlocked(plan)) break;
+    if (countUnlocked(plan, nextPlan) <= 0) break;
     hintedIndexes.push(...candidate.slotIndexes);
     plan = nextPlan;
   }
-  return {
-    slots: hintedIndexes.map(toSlot),
-    unlockedCount: countBlocked(initialPlan) - countBlocked(plan),
-  };
+  return { slots: hintedIndexes.map(toSlot), unlockedCount: countUnlocked(initialPlan, plan) };
 }
