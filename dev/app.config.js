@@ -1,4 +1,10 @@
+import path from 'node:path';
+import cloneDeepWith from 'lodash/cloneDeepWith';
 import appJson from '../app.json';
 
-// Expo resolves asset paths from the project root, which here is one level down.
-export default JSON.parse(JSON.stringify(appJson).replaceAll('./assets/', '../assets/'));
+/** The production app.json, with its asset paths resolved from the repository's root. */
+export default function createDevConfig({ projectRoot }) {
+  const resolveAssetPath = (value) =>
+    String(value).startsWith('./assets/') ? path.join(projectRoot, '..', value) : undefined;
+  return cloneDeepWith(appJson, resolveAssetPath);
+}

@@ -44,19 +44,15 @@ const slots = fc
   );
 
 function defineInput(now) {
-  const interval = fc
-    .tuple(integer(-3000, 12_000), integer(15, 90))
-    .map(([offset, length]) => ({
-      startAt: now + offset * MINUTE_MS,
-      endAt: now + (offset + length) * MINUTE_MS,
-    }));
+  const interval = fc.tuple(integer(-3000, 12_000), integer(15, 90)).map(([offset, length]) => ({
+    startAt: now + offset * MINUTE_MS,
+    endAt: now + (offset + length) * MINUTE_MS,
+  }));
   const today = toLocalDate(now, 'UTC');
-  const awayRange = fc
-    .tuple(integer(-2, 12), integer(0, 9))
-    .map(([offset, length]) => ({
-      from: addDays(today, offset),
-      to: addDays(today, offset + length),
-    }));
+  const awayRange = fc.tuple(integer(-2, 12), integer(0, 9)).map(([offset, length]) => ({
+    from: addDays(today, offset),
+    to: addDays(today, offset + length),
+  }));
   const player = fc.record({
     timeZone: fc.constantFrom(...TIME_ZONES),
     slots,
@@ -80,16 +76,14 @@ function defineInput(now) {
     now: fc.constant(now),
     playersById: fc.record(Object.fromEntries(PLAYER_IDS.map((id) => [id, player]))),
     tournamentsById: fc.record({ first: tournament, second: tournament }),
-    fixtures: fc
-      .array(fixture, { minLength: 8, maxLength: 24 })
-      .map((items) =>
-        items.map((item, index) => ({
-          ...item,
-          id: `f${index}`,
-          homeId: item.playerIds[0],
-          awayId: item.playerIds[1],
-        })),
-      ),
+    fixtures: fc.array(fixture, { minLength: 8, maxLength: 24 }).map((items) =>
+      items.map((item, index) => ({
+        ...item,
+        id: `f${index}`,
+        homeId: item.playerIds[0],
+        awayId: item.playerIds[1],
+      })),
+    ),
   });
 }
 
