@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import range from 'lodash/range.js';
 import { chooseSuccessor, listLonePlayerIds, spreadEvenly } from '../../league/roster.js';
 import { isPromotionWithinCapacity } from '../../league/schemas/tournaments.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { assignZones, buildRows, findChampionId } from '../../league/standings.js';
 import { SEED } from '../support/defaults.js';
 

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import range from 'lodash/range.js';
 import { LIMITS, RATE_LIMITS } from '../../league/limits.js';
 import { HOUR_MS } from '../../league/time.js';
-import { assertFields, assertRefused } from '../support/assertions.js';
+import { assertRefused } from '../support/assertions.js';
 import { TOURNAMENT_SETTINGS } from '../support/defaults.js';
 import { assertInvariants } from '../support/invariants.js';
 import { createActiveLeague, createDraft, TUESDAY_EVENING } from '../support/scenarios.js';
