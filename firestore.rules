@@ -17,7 +17,7 @@ service cloud.firestore {
 
     // A deleted account's ID token stays valid for up to an hour, so writes require a profile.
     function isActiveUser(userId) {
-      return isUser(userId) && exists(getPath('users', userId));
+      return isUser(userId) && !get(getPath('users', userId)).data.get('isSuspended', false);
     }
 
     function isListedIn(collection, id, field) {
@@ -69,7 +69,7 @@ service cloud.firestore {
       }
 
       allow read: if isSignedIn();
-      allow update: if isUser(userId)
+      allow update: if isActiveUser(userId)
         && changesOnly(['bio', 'streamUrl', 'platform', 'inGameId'])
         && isText(getIncoming().bio, 0, 160)
         && isValidStreamUrl(getIncoming().streamUrl)
@@ -155,6 +155,12 @@ service cloud.firestore {
     }
 
     match /conversations/{conversationId} {
+      // A direct conversation's id names its two members, so they can listen before it exists.
+      function isNamedInId() {
+        return isSignedIn() && request.auth.uid in conversationId.split('_');
+      }
+
+      allow get: if isNamedInId();
       allow read: if isSignedIn() && request.auth.uid in resource.data.memberIds;
 
       match /messages/{clientId} {
@@ -171,7 +177,7 @@ service cloud.firestore {
             && (conversation.kind == 'tournament' || isRecipientReachable(conversation.memberIds));
         }
 
-        allow read: if isListedIn('conversations', conversationId, 'memberIds');
+        allow read: if isNamedInId() || isListedIn('conversations', conversationId, 'memberIds');
         allow create: if hasFields(['conversationId', 'senderId', 'body', 'createdAt', 'clientId'], [])
           && isActiveUser(getIncoming().senderId)
           && getIncoming().conversationId == conversationId

@@ -1,10 +1,6 @@
-const TRANSFORMED_PACKAGES = [
-  '@?react-native',
-  '@?expo',
-  '@react-navigation',
-  '@?firebase',
-  'twrnc',
-];
+const TRANSFORMED_PACKAGES = ['@?react-native', '@?expo', '@react-navigation', '@?firebase', 'twrnc'];
+
+const defineTransform = (caller) => ['babel-jest', { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', ...caller } }];
 
 const defineProject = (platform) => ({
   displayName: platform,
@@ -13,10 +9,9 @@ const defineProject = (platform) => ({
   modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/dev/.runtime'],
   setupFilesAfterEnv: ['<rootDir>/tests/app/support/setup.js'],
   transform: {
-    '\\.[jt]sx?$|\\.mjs$': [
-      'babel-jest',
-      { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
-    ],
+    // As in a Metro build, the React Compiler applies to the app's own components only.
+    '^(?!.*/node_modules/).*(\\.jsx|/hooks/.*)$': defineTransform({ platform, supportsReactCompiler: true }),
+    '\\.[jt]sx?$|\\.mjs$': defineTransform({ platform }),
   },
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
 });

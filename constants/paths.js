@@ -29,6 +29,12 @@ const joinSegments = (...segments) =>
 export const getTournamentPath = (tournamentId, screen) =>
   joinSegments('tournaments', tournamentId, screen);
 
+export function getSeasonPath({ id, seasonNumber: currentSeasonNumber }, seasonNumber) {
+  return seasonNumber === currentSeasonNumber
+    ? getTournamentPath(id)
+    : `${getTournamentPath(id, 'seasons')}?season=${seasonNumber}`;
+}
+
 /** `screen` is report, dispute, propose or set-time. */
 export const getFixturePath = (fixtureId, screen) => joinSegments('fixtures', fixtureId, screen);
 

@@ -1,6 +1,7 @@
-import { useNetworkState } from 'expo-network';
 import { createContext, use, useEffect, useRef } from 'react';
 import { reconnectFirestore } from '../firebase/client';
+import { useHasNetwork } from '../hooks/useHasNetwork';
+import { useIsAppActive } from '../hooks/useIsAppActive';
 import { useObservable } from '../hooks/useObservable';
 import { useAccount } from './account';
 import { useServices } from './services';
@@ -10,15 +11,17 @@ const OfflineContext = createContext(false);
 export function ConnectionProvider({ children }) {
   const { client } = useServices();
   const account = useAccount();
-  const hasNetwork = useNetworkState().isConnected !== false;
+  const hasNetwork = useHasNetwork();
+  const isAppActive = useIsAppActive();
   const isDataStale = useObservable(account?.liveStore) ?? false;
   const isOffline = !hasNetwork || isDataStale;
   const hadNetworkRef = useRef(hasNetwork);
 
   useEffect(() => {
-    if (hasNetwork && !hadNetworkRef.current) reconnectFirestore(client);
+    const needsReconnect = !hadNetworkRef.current || account?.liveStore.getState();
+    if (hasNetwork && isAppActive && needsReconnect) reconnectFirestore(client);
     hadNetworkRef.current = hasNetwork;
-  }, [client, hasNetwork]);
+  }, [client, account, hasNetwork, isAppActive]);
 
   useEffect(() => {
     if (!isOffline) account?.messageQueue.flush();

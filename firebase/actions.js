@@ -8,8 +8,8 @@ async function callFunction({ functions }, name, data) {
   } catch (error) {
     if (!error.details?.refusal) throw error;
     throw new RuleViolation(error.details.refusal, {
+      ...error.details,
       code: error.code.replace('functions/', ''),
-      field: error.details.field,
     });
   }
 }

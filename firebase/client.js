@@ -13,7 +13,7 @@ export function createFirebaseClient(config) {
   };
 }
 
-/** On a phone the SDK can't see the network return, and would wait out its backoff. */
+/** Resets the SDK's backoff. React Native gives it no online event. */
 export async function reconnectFirestore({ db }) {
   await disableNetwork(db);
   await enableNetwork(db);

@@ -10,7 +10,7 @@ import { handleFollowWrite } from './follows/followTrigger.js';
 import { saveImageAction } from './images/saveImage.js';
 import { serveImage } from './images/serveImage.js';
 import { runDueWork } from './jobs/dueWork.js';
-import { runJob } from './jobs/tasks.js';
+import { handleJobCreate } from './jobs/tasks.js';
 import { handleDeviceTokenWrite } from './push/deviceTokenTrigger.js';
 import { handleAvailabilityWrite } from './scheduler/availabilityTrigger.js';
 import { decodeSnapshot } from './store/documentReader.js';
@@ -22,6 +22,7 @@ function throwAsHttpsError(error) {
   throw new HttpsError(error.code, error.message, {
     refusal: error.message,
     field: error.field ?? null,
+    tournamentId: error.tournamentId ?? null,
   });
 }
 
@@ -58,7 +59,8 @@ export function createFunctions(createBackend, { pushSecrets = [] } = {}) {
     api: onCall({ ...defaults, timeoutSeconds: 120 }, (request) =>
       dispatchAction(getBackend(), request).catch(throwAsHttpsError),
     ),
-    saveImage: onCall({ ...defaults, memory: '1GiB', concurrency: 2 }, (request) =>
+    // Decoding one interlaced PNG at the pixel limit takes about 500 MB.
+    saveImage: onCall({ ...defaults, memory: '1GiB', concurrency: 1 }, (request) =>
       executeAction(getBackend(), saveImageAction, request).catch(throwAsHttpsError),
     ),
     image: onRequest({ ...defaults, cors: true }, (request, response) =>
@@ -68,7 +70,10 @@ export function createFunctions(createBackend, { pushSecrets = [] } = {}) {
       runDueWork(getBackend()),
     ),
     // No platform retry: a failed job stays due for autoSchedule.
-    onJobCreated: defineCreateTrigger({ ...worker, document: 'jobs/{id}', concurrency: 8 }, runJob),
+    onJobCreated: defineCreateTrigger(
+      { ...worker, document: 'jobs/{id}', concurrency: 8 },
+      handleJobCreate,
+    ),
     onMessageCreated: defineCreateTrigger(
       { ...defaults, document: 'conversations/{conversationId}/messages/{id}', retry: true },
       handleMessageCreate,

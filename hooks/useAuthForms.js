@@ -1,15 +1,8 @@
 import { useServices } from '../context/services';
 import { callAction } from '../firebase/actions';
-import {
-  requestPasswordReset,
-  signIn,
-  signOutUser,
-  signUp,
-  verifyPassword,
-} from '../firebase/auth';
+import { requestPasswordReset, signIn, signUp, verifyPassword } from '../firebase/auth';
 import * as schemas from '../league/schemas/accounts';
 import { getDeviceTimeZone } from '../utils/timeZones';
-import { showSuccessToast } from '../utils/toasts';
 import { useRequestForm } from './useRequestForm';
 
 export function useSignUpForm() {
@@ -49,14 +42,12 @@ export function usePasswordResetForm(onSuccess) {
   });
 }
 
+/** useSessionCleanup signs out once the profile is gone. */
 export function useAccountDeletionForm() {
-  const { client, push } = useServices();
+  const { client } = useServices();
   async function deleteAccount({ password }) {
     await verifyPassword(client, password);
     await callAction(client, 'deleteAccount');
-    await push.unregister();
-    await signOutUser(client);
-    showSuccessToast('Your account has been deleted');
   }
   return useRequestForm({
     schema: schemas.passwordSchema,

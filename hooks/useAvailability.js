@@ -15,6 +15,12 @@ export function useAvailability() {
   return { data: data === undefined ? undefined : parseAvailability(data), error, refetch };
 }
 
+/** True while loading, so that no prompt to paint flashes. */
+export const useHasOwnSlots = () => {
+  const { data } = useLiveData(selectAvailability(useProfile().id));
+  return data === undefined || data?.slots.length > 0;
+};
+
 /** `savedSlots` is part of the cache key, because hints are relative to the saved week. */
 export function useSlotHints(savedSlots, enabled) {
   return useFetchedData(

@@ -9,14 +9,12 @@ import { useServices } from '../context/services';
 import { callAction } from '../firebase/actions';
 import { listUnsent } from '../firebase/offline/messageQueue';
 import * as queries from '../firebase/queries/chat';
+import { getPairId, getPartnerId } from '../league/documentIds';
 import { useIsAppActive } from './useIsAppActive';
 import { mapResult, useLiveData, useLivePages } from './useLiveData';
 import { useObservable } from './useObservable';
 import { usePlayerSummary } from './usePlayers';
-import { useAction } from './useRequest';
-
-export const useConversation = (conversationId) =>
-  useLiveData(queries.selectConversation(conversationId));
+import { useActionCaller, useRequest } from './useRequest';
 
 export const useConversations = () =>
   useLivePages(queries.selectDirectConversations(useAccount().userId), 15);
@@ -29,18 +27,19 @@ export const useIsModerator = () =>
 
 export const useModeratorReports = () => useLivePages(queries.selectAbuseReports(null), 10);
 
-export const useUnsentMessageCount = () =>
-  listUnsent(useObservable(useAccount().messageQueue)).length;
+export const useUnsentMessages = () => listUnsent(useObservable(useAccount().messageQueue));
 
-export function useConversationPartner(conversation) {
-  const { userId } = useAccount();
-  return usePlayerSummary(conversation?.memberIds.find((memberId) => memberId !== userId));
-}
+export const useConversationPartner = (conversationId) =>
+  usePlayerSummary(getPartnerId(conversationId, useAccount().userId));
 
-/** `run({ userId })` opens the direct conversation with that player. */
+/** `run({ userId })` opens the direct conversation with that player. Offline, its first message creates it. */
 export function useConversationOpener() {
-  return useAction('openConversation', {
-    onSuccess: ({ conversationId }) => router.push(getConversationPath(conversationId)),
+  const { userId } = useAccount();
+  const isOffline = useIsOffline();
+  const callServer = useActionCaller();
+  return useRequest(async (input) => {
+    if (!isOffline) await callServer('openConversation', input);
+    router.push(getConversationPath(getPairId(userId, input.userId)));
   });
 }
 
@@ -85,13 +84,12 @@ export function useMessages(conversationId) {
 }
 
 /** Marks a direct conversation as read while it is on screen. */
-export function useReadReceipt(conversation) {
+export function useReadReceipt(conversationId) {
   const { client } = useServices();
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
   const isOffline = useIsOffline();
-  const conversationId = conversation.id;
-  const messageId = conversation.lastMessage?.id;
+  const messageId = useLiveData(queries.selectConversation(conversationId)).data?.lastMessage?.id;
   const shouldMarkRead =
     useUnreadCounts()[conversationId] > 0 && isFocused && isAppActive && !isOffline;
 

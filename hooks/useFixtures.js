@@ -7,6 +7,7 @@ import * as queries from '../firebase/queries/fixtures';
 import { selectFollowList } from '../firebase/queries/players';
 import { fetchData } from '../firebase/reads';
 import { isOverdue } from '../league/fixtures/fixture';
+import { MAX_FILTER_VALUES } from '../league/limits';
 import { HOUR_MS, MINUTE_MS } from '../league/time';
 import { useFetchedData } from './useFetchedData';
 import { combineResults, mapResult, useLiveData, useLivePages } from './useLiveData';
@@ -17,9 +18,6 @@ import { useTournament } from './useTournaments';
 const HOME_PAGE_SIZE = 3;
 const LIST_PAGE_SIZE = 16;
 const FOLLOWED_FIXTURE_COUNT = 5;
-
-/** Firestore's limit for the values of an array-contains-any filter. */
-const MAX_FILTER_VALUES = 30;
 
 /** Data is the `{ fixture, tournament, userId, now }` that league/fixtures takes, or null if missing. */
 export function useFixtureContext(fixtureId) {

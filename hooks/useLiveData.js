@@ -19,7 +19,7 @@ export function useLivePages(spec, pageSize) {
   const [storedPaging, setPaging] = useState(null);
   const { limit, previousData } =
     storedPaging?.specKey === specKey ? storedPaging : { limit: pageSize };
-  const result = useLiveData(spec && { ...spec, limit });
+  const result = useLiveData(spec && { ...spec, limit, pageSize });
   const isLoadingMore = result.data === undefined && previousData !== undefined;
   const hasMore = isLoadingMore || result.data?.length >= limit;
 

@@ -27,6 +27,7 @@ export function useRequest(sendRequest, { onSuccess, onError = showRequestError 
   return {
     run,
     isPending,
+    error,
     input: variables,
     errorMessage: error ? describeError(error).message : null,
   };

@@ -31,7 +31,14 @@ export function useRequestForm({ schema, defaultValues, sendRequest, onSuccess }
     setErrorMessage(null);
     return handleSubmit((values) => request.run(values))();
   };
-  return { control, setValue, submit, errorMessage, isPending: request.isPending };
+  return {
+    control,
+    setValue,
+    submit,
+    errorMessage,
+    error: request.error,
+    isPending: request.isPending,
+  };
 }
 
 /** A form whose values are the input of a server action. */

@@ -26,8 +26,14 @@ export const useTournament = (tournamentId) =>
 export const usePlayerTournaments = (userId) =>
   useLivePages(queries.selectPlayerTournaments(userId), 6);
 
-export const useRemovedMembers = (tournamentId) =>
-  useLivePages(queries.selectRemovedMembers(tournamentId), 10);
+export const usePlayerMemberships = (userId) =>
+  useLivePages(queries.selectPlayerMemberships(userId), 5);
+
+export const useDivisionName = (divisionId) =>
+  useLiveData(divisionId && queries.selectDivision(divisionId)).data?.name;
+
+export const useFormerMembers = (tournamentId) =>
+  useLivePages(queries.selectFormerMembers(tournamentId), 10);
 
 export function useMembersWithoutAvailability(tournamentId, pageSize) {
   return useLivePages(queries.selectMembersWithoutAvailability(tournamentId), pageSize);
@@ -49,13 +55,26 @@ export function useJoinCode(tournament) {
 export function useAttentionLists(tournament, pageSize) {
   const season = getSeason(tournament);
   const now = useNow(15 * MINUTE_MS);
+  const unavailable = useMembersWithoutAvailability(tournament.id, pageSize);
   return {
     disputed: useLivePages(selectSeasonFixtures({ ...season, statuses: ['disputed'] }), pageSize),
     overdue: useLivePages(selectOverdueFixtures(season, now), pageSize),
     blocked: useLivePages(selectBlockedFixtures(season), pageSize),
-    unavailable: useMembersWithoutAvailability(tournament.id, pageSize),
+    unavailable: tournament.status === 'finished' ? { data: [] } : unavailable,
     abuseReports: useLivePages(selectAbuseReports(tournament.id), pageSize),
   };
+}
+
+export function useIsSeasonComplete(tournament) {
+  const selectFirst = (statuses) => ({
+    ...selectSeasonFixtures({ ...getSeason(tournament), statuses }),
+    limit: 1,
+  });
+  const openFixtures = useLiveData(
+    selectFirst([...UNPLAYED_STATUSES, ...UNRESOLVED_STATUSES]),
+  ).data;
+  const results = useLiveData(openFixtures?.length === 0 && selectFirst(['confirmed'])).data;
+  return results?.length > 0;
 }
 
 /** What closing the season would void, and the results that block it. */

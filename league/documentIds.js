@@ -14,3 +14,9 @@ export const getPairId = (firstId, secondId) => [firstId, secondId].sort().join(
 export function listDivisionIds({ id, divisionCount }) {
   return Array.from({ length: divisionCount }, (_, index) => getDivisionId(id, index + 1));
 }
+
+/** The other user in a pair id that includes `userId`. Undefined for any other id. */
+export function getPartnerId(pairId, userId) {
+  const userIds = pairId.split('_');
+  return userIds.includes(userId) ? userIds.find((id) => id !== userId) : undefined;
+}

@@ -6,5 +6,6 @@ export function normalizeGamerTag(text) {
 
 /** The document id under which a normalized tag is claimed. */
 export function getGamerTagKey(gamerTag) {
-  return gamerTag.toLowerCase();
+  // Greek has two lower-case sigmas.
+  return gamerTag.toLowerCase().replace(/ς/g, 'σ');
 }

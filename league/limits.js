@@ -54,3 +54,6 @@ export const RATE_LIMITS = {
   availability: { maxCount: 300, windowMs: ONE_HOUR_MS },
   message: { maxCount: 300, windowMs: FIVE_MINUTES_MS },
 };
+
+/** Firestore's limit for the values of an array-contains-any filter. */
+export const MAX_FILTER_VALUES = 30;

@@ -1,6 +1,6 @@
 export const REMINDER_LEAD_MINUTES = [15, 30, 60];
 
-export const DEFAULT_NOTIFICATION_PREFS = {
+const DEFAULT_NOTIFICATION_PREFS = {
   fixtures: true,
   results: true,
   reminders: true,
@@ -17,7 +17,7 @@ const TOGGLE_BY_ALERT_KIND = {
   dispute: 'results',
   result: 'results',
   reminder: 'reminders',
-  checkIn: 'reminders',
+  checkIn: 'fixtures',
   message: 'messages',
   moderation: 'messages',
 };

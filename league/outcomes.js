@@ -1,4 +1,4 @@
-export const WALKOVER_GOALS = 3;
+const WALKOVER_GOALS = 3;
 
 export const OUTCOMES = {
   W: { points: 3, counter: 'won', label: 'Won' },

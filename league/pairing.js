@@ -52,13 +52,12 @@ function getHomeSurplus(pairings, playerId) {
   return 2 * homeCount - firstLeg.length;
 }
 
-function findFreeRound(pairings, { homeId, awayId }, minRound) {
+/** The entrant's first unused round. An opponent may then have two fixtures in that round. */
+function findFreeRound(pairings, playerId) {
   const usedRounds = new Set(
-    pairings
-      .filter((pairing) => hasPlayer(pairing, homeId) || hasPlayer(pairing, awayId))
-      .map((pairing) => pairing.round),
+    pairings.filter((pairing) => hasPlayer(pairing, playerId)).map((pairing) => pairing.round),
   );
-  let round = minRound;
+  let round = 1;
   while (usedRounds.has(round)) round += 1;
   return round;
 }
@@ -79,8 +78,7 @@ export function pairLateEntrant({ playerId, opponentIds, legs, existingPairings 
       const entrantAtHome = { homeId: playerId, awayId: opponentId };
       const firstMeeting = index < sortedIds.length / 2 ? entrantAtHome : swapSides(entrantAtHome);
       const pair = otherLeg ? swapSides(otherLeg) : firstMeeting;
-      const minRound = leg === 2 ? otherLeg.round + 1 : 1;
-      pairings.push({ ...pair, leg, round: findFreeRound(pairings, pair, minRound) });
+      pairings.push({ ...pair, leg, round: findFreeRound(pairings, playerId) });
     }
   }
   return pairings.slice(existingPairings.length);

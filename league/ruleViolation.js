@@ -1,10 +1,11 @@
 /** A refused request. `message` is user-facing; `code` is a Cloud Functions error code. */
 export class RuleViolation extends Error {
-  constructor(message, { code = 'failed-precondition', field } = {}) {
+  constructor(message, { code = 'failed-precondition', field, tournamentId } = {}) {
     super(message);
     this.name = 'RuleViolation';
     this.code = code;
     this.field = field;
+    this.tournamentId = tournamentId;
   }
 }
 

@@ -25,7 +25,9 @@ function buildRow({ userId, gamerTag, isActive }, results, adjustments) {
     goalDifference: record.goalsFor - record.goalsAgainst,
     points: sumPoints(results, userId) + pointsAdjustment,
     pointsAdjustment,
-    walkoverCount: results.filter((result) => result.isWalkover).length,
+    walkoverWinCount: results.filter(
+      (result, index) => result.isWalkover && playerResults[index].outcome === 'W',
+    ).length,
     form: playerResults
       .slice(-FORM_LENGTH)
       .map((result) => result.outcome)

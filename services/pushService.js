@@ -2,31 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { deleteDeviceToken, saveDeviceToken } from '../firebase/writes/notifications';
+import { createAndroidChannel, getPermission, requestPermission } from './pushPermission';
 
-const HAS_REQUESTED_KEY = 'push/hasRequestedPermission';
-
-async function getPermission() {
-  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-  if (granted) return 'granted';
-  // Android reports "denied" before the first request too, so the request itself is recorded.
-  const hasRequested = await AsyncStorage.getItem(HAS_REQUESTED_KEY);
-  return hasRequested || !canAskAgain ? 'denied' : 'undetermined';
-}
-
-/** Android shows neither the permission prompt nor a notification without a channel. */
-async function createAndroidChannel() {
-  if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync('default', {
-    name: 'Matches and messages',
-    importance: Notifications.AndroidImportance.HIGH,
-  });
-}
-
-async function requestPermission() {
-  await createAndroidChannel();
-  await Notifications.requestPermissionsAsync();
-  await AsyncStorage.setItem(HAS_REQUESTED_KEY, 'true');
-}
+/** Present while the server may hold a working token of this device. */
+const REGISTRATION_KEY = 'push/registration';
 
 /** `shouldShow` and `onOpen` receive a push's data: `{ kind, alertId, userId, ...subject }`. */
 function subscribe({ shouldShow, onOpen }) {
@@ -48,38 +27,46 @@ function subscribe({ shouldShow, onOpen }) {
   const launchResponse = Notifications.getLastNotificationResponse();
   if (launchResponse) handleResponse(launchResponse);
   const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
-  return () => subscription.remove();
+  return () => {
+    subscription.remove();
+    Notifications.setNotificationHandler(null);
+  };
 }
 
 /** The phone's half of PushService, with native FCM and APNs tokens. */
 export function createPushService(client) {
-  let device = null;
   let tokenSubscription = null;
 
   async function register(userId) {
     if ((await getPermission()) !== 'granted') return;
     await createAndroidChannel();
-    const storeToken = ({ data: token }) => {
-      device = { userId, token, platform: Platform.OS };
-      return saveDeviceToken(client, device);
+    const storeToken = async ({ data: token }) => {
+      const device = { userId, token, platform: Platform.OS };
+      await AsyncStorage.setItem(REGISTRATION_KEY, JSON.stringify(device));
+      await saveDeviceToken(client, device);
     };
     tokenSubscription?.remove();
-    const nativeToken = await Notifications.getDevicePushTokenAsync();
-    // A rotated token that fails to save is stored by the next register call.
-    tokenSubscription = Notifications.addPushTokenListener((rotated) =>
-      storeToken(rotated).catch(() => {}),
+    // Attached first: expo-notifications caches a failed fetch, and the token then arrives only here.
+    tokenSubscription = Notifications.addPushTokenListener((token) =>
+      storeToken(token).catch(() => {}),
     );
-    await storeToken(nativeToken);
+    await storeToken(await Notifications.getDevicePushTokenAsync());
   }
 
-  /** Either step stops the pushes, and neither may block a sign-out while offline. */
+  /** Never rejects. Offline, the registration stays recorded, so that a later call completes it. */
   async function unregister() {
     tokenSubscription?.remove();
-    await Promise.allSettled([
-      device && deleteDeviceToken(client, device),
+    const device = JSON.parse(await AsyncStorage.getItem(REGISTRATION_KEY));
+    if (!device) return;
+    const [serverDeletion, nativeDeletion] = await Promise.allSettled([
+      deleteDeviceToken(client, device),
       Notifications.unregisterForNotificationsAsync(),
+      Notifications.dismissAllNotificationsAsync(),
     ]);
-    device = null;
+    const hasStoppedPushes = [serverDeletion, nativeDeletion].some(
+      ({ status }) => status === 'fulfilled',
+    );
+    if (hasStoppedPushes) await AsyncStorage.removeItem(REGISTRATION_KEY);
   }
 
   return { register, unregister, getPermission, requestPermission, subscribe };

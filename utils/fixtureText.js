@@ -2,9 +2,11 @@ import {
   AUTO_CONFIRM_DELAY_MS,
   formatScore,
   getOpenProposal,
+  getOpponentTag,
   isLive,
   isOverdue,
 } from '../league/fixtures/fixture';
+import { listNextSteps } from '../league/fixtures/nextStep';
 import { formatKickOff } from '../league/time';
 import { formatDuration } from './timeText';
 
@@ -25,56 +27,70 @@ export function describeStatus(fixture, now) {
   return FIXTURE_STATUSES[fixture.status];
 }
 
-const BLOCKED_REASONS = {
-  'no-availability': 'A player hasn’t painted their week yet.',
-  'no-shared-time': 'The players are never free together for long enough.',
-  'no-room': 'No shared time is left before the deadline.',
-};
-
-export function describeUnscheduledReason({ blockedReason, nextPlanAt }) {
-  if (blockedReason) return BLOCKED_REASONS[blockedReason];
-  return nextPlanAt
-    ? 'The first free time is over 14 days away. It will book itself.'
-    : 'Looking for a time…';
+/** `viewer` is `{ userId, hasOwnSlots }`. The two players are addressed directly. */
+export function describeUnscheduledReason(fixture, { userId, hasOwnSlots }) {
+  const isPlayer = fixture.playerIds.includes(userId);
+  const opponentTag = getOpponentTag(fixture, userId);
+  switch (fixture.blockedReason) {
+    case 'no-availability':
+      if (isPlayer && !hasOwnSlots) return 'You haven’t painted your week yet.';
+      return `${isPlayer ? opponentTag : 'A player'} hasn’t painted their week yet.`;
+    case 'no-shared-time':
+      return `${isPlayer ? `You and ${opponentTag}` : 'The players'} are never free together for long enough.`;
+    case 'no-room':
+      return 'No shared time is left before the deadline, after other matches, away dates and pace.';
+    default:
+      return fixture.nextPlanAt
+        ? 'The first free time is over 14 days away. It will book itself.'
+        : 'Looking for a time…';
+  }
 }
+
+export const quoteDisputeReason = (fixture) => `“${fixture.history.at(-1).reason}”`;
 
 export function describeAutoConfirm({ reportedAt }, now) {
   return `Confirms itself in ${formatDuration(reportedAt + AUTO_CONFIRM_DELAY_MS - now)}`;
 }
 
-export function describeProposedTime({ isPlayNow, kickOffAt }, timeZone) {
-  return isPlayNow ? 'Play now' : formatKickOff(kickOffAt, timeZone);
+const PROMPTS_BY_STEP = {
+  answerReport: 'Review',
+  answerProposal: 'Answer',
+  checkIn: 'Check in',
+  claimWalkover: 'Claim',
+  findTime: 'Find a time',
+  decideDispute: 'Decide',
+  resolveUnplayed: 'Settle',
+};
+
+/** The link text of a card whose fixture has something for the viewer to do. */
+export function getCardPrompt(context) {
+  const [step] = listNextSteps(context);
+  return step === 'play' && isOverdue(context.fixture, context.now)
+    ? 'Report'
+    : PROMPTS_BY_STEP[step];
 }
 
-/** A card's footer: one `fact`, and a `prompt` when the viewer has something to do. */
-export function describeCardFooter(fixture, { id: userId, timeZone }, now) {
-  const isPlayer = fixture.playerIds.includes(userId);
-  const isResponder = fixture.responderId === userId;
-  const proposal = isPlayer && getOpenProposal(fixture, now);
-  if (proposal)
-    return {
-      fact: `Proposed: ${describeProposedTime(proposal, timeZone)}`,
-      prompt: isResponder && 'Answer',
-    };
+/** `viewer` is `{ userId, timeZone, hasOwnSlots }`. */
+export function describeCardFooter(fixture, viewer, now) {
+  const { userId, timeZone } = viewer;
+  const proposal = fixture.playerIds.includes(userId) && getOpenProposal(fixture, now);
+  if (proposal) {
+    const bookedTime = fixture.scheduledAt
+      ? `${formatKickOff(fixture.scheduledAt, timeZone)}\n`
+      : '';
+    return `${bookedTime}Proposed: ${proposal.isPlayNow ? 'play now' : formatKickOff(proposal.kickOffAt, timeZone)}`;
+  }
   switch (fixture.status) {
     case 'unscheduled':
-      return {
-        fact: describeUnscheduledReason(fixture),
-        prompt: isPlayer && 'Find a time',
-      };
-    case 'scheduled':
-      return {
-        fact: formatKickOff(fixture.scheduledAt, timeZone),
-        prompt: isPlayer && isOverdue(fixture, now) && 'Report',
-      };
+      return describeUnscheduledReason(fixture, viewer);
     case 'reported':
-      return { fact: describeAutoConfirm(fixture, now), prompt: isResponder && 'Review' };
+      return describeAutoConfirm(fixture, now);
     case 'disputed':
-      return { fact: 'Waiting for an admin to decide' };
-    case 'confirmed':
-      return { fact: formatKickOff(fixture.calendarAt, timeZone) };
+      return 'Needs an admin’s decision';
+    case 'void':
+      return 'Doesn’t count in the table';
     default:
-      return { fact: 'Doesn’t count in the table' };
+      return formatKickOff(fixture.calendarAt, timeZone);
   }
 }
 
@@ -99,6 +115,8 @@ export function describeHistoryEntry(entry, actorTag, timeZone) {
     corrected: `${actorTag} corrected the result to ${score}`,
     voided: `${actorTag} voided the match`,
     playerLeft: 'Void: a player left the division',
+    playerReturned: 'Reopened: the player came back',
+    proposalExpired: 'A proposed time expired',
     seasonClosed: 'Void: the season closed first',
   };
   return textsByType[entry.type];

@@ -17,19 +17,23 @@ export function describeRow(row, position) {
     .join(', ');
 }
 
-/** Points adjustments and walkovers, as the notes under a table. */
-export function listTableNotes({ rows, adjustments }) {
-  const notes = rows.flatMap((row) =>
+/** The adjustments of the players in the table, each with its `text`. */
+export function listAdjustmentNotes({ rows, adjustments }) {
+  return rows.flatMap((row) =>
     adjustments
       .filter((adjustment) => adjustment.userId === row.userId)
-      .map(({ points, reason }) => `* ${row.gamerTag} ${formatSignedNumber(points)}: ${reason}`),
+      .map((adjustment) => ({
+        ...adjustment,
+        text: `* ${row.gamerTag} ${formatSignedNumber(adjustment.points)}: ${adjustment.reason}`,
+      })),
   );
-  const walkovers = rows
-    .filter((row) => row.walkoverCount > 0)
-    .map((row) => `${row.gamerTag} (${row.walkoverCount})`);
-  return walkovers.length > 0
-    ? [...notes, `Includes 3–0 walkovers: ${walkovers.join(', ')}`]
-    : notes;
+}
+
+export function describeWalkovers({ rows }) {
+  const winners = rows
+    .filter((row) => row.walkoverWinCount > 0)
+    .map((row) => `${row.gamerTag} (${row.walkoverWinCount})`);
+  return winners.length > 0 ? `Wins by 3–0 walkover: ${winners.join(', ')}` : null;
 }
 
 /** One line per row, because chat apps don't keep columns aligned. */
@@ -41,6 +45,9 @@ export function formatTableText(tournament, table) {
   return [
     `${tournament.name}, ${table.divisionName}, season ${table.seasonNumber}`,
     ...lines,
-    ...listTableNotes(table),
-  ].join('\n');
+    ...listAdjustmentNotes(table).map((note) => note.text),
+    describeWalkovers(table),
+  ]
+    .filter(Boolean)
+    .join('\n');
 }

@@ -1,4 +1,5 @@
 import moment from 'moment-timezone';
+import { formatCount } from '../league/text';
 import { DATE_FORMAT, MINUTE_MS } from '../league/time';
 
 export const formatClockTime = (instant, timeZone) => moment.tz(instant, timeZone).format('HH:mm');
@@ -20,12 +21,12 @@ export function formatTimestamp(instant, timeZone, now) {
   return local.format(local.isSame(now, 'day') ? 'HH:mm' : 'D MMM');
 }
 
-/** The two largest units: "2 d 3 h", "1 h 30 min", "45 min". */
+/** The two largest units: "2 days 3 h", "1 h 30 min", "45 min". */
 export function formatDuration(durationMs) {
   const duration = moment.duration(Math.max(1, Math.ceil(durationMs / MINUTE_MS)), 'minutes');
   const days = Math.floor(duration.asDays());
   const parts = [
-    days && `${days} d`,
+    days && formatCount(days, 'day'),
     duration.hours() && `${duration.hours()} h`,
     !days && duration.minutes() && `${duration.minutes()} min`,
   ];

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import ConversationRow from '../../components/messages/ConversationRow';
+import UnsentMessages from '../../components/messages/UnsentMessages';
 import { Button, EmptyState, IconButton, ListBody, Screen } from '../../components/ui';
 import { PATHS } from '../../constants/paths';
 import { useConversations } from '../../hooks/useChat';
@@ -23,6 +24,7 @@ export default function MessagesScreen() {
     >
       <ListBody
         isFlush
+        header={<UnsentMessages />}
         result={conversations}
         renderItem={(conversation) => <ConversationRow conversation={conversation} />}
         emptyState={

@@ -25,7 +25,7 @@ export default function ScheduleScreen() {
       actions={
         <IconButton
           icon="share-outline"
-          label="Add my matches to a calendar"
+          label="Share my matches as a calendar file"
           variant="onDark"
           disabled={calendarExport.isPending}
           onPress={calendarExport.run}

@@ -1,12 +1,21 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import DirectThread from '../../components/messages/DirectThread';
-import { Avatar, DataBoundary, Screen, Touchable } from '../../components/ui';
+import Thread from '../../components/messages/Thread';
+import { Avatar, Screen, Touchable } from '../../components/ui';
 import { getPlayerPath } from '../../constants/paths';
-import { useConversation, useConversationPartner } from '../../hooks/useChat';
+import { useBlockedIds, useConversationPartner, useReadReceipt } from '../../hooks/useChat';
+
+function getLockReason(partner, blockedIds) {
+  if (partner.isDeleted) return 'This player deleted their account.';
+  return blockedIds?.includes(partner.id)
+    ? 'You blocked this player. Unblock them on their profile to write.'
+    : null;
+}
 
 export default function ConversationScreen() {
-  const result = useConversation(useLocalSearchParams().conversationId);
-  const partner = useConversationPartner(result.data);
+  const { conversationId } = useLocalSearchParams();
+  const partner = useConversationPartner(conversationId);
+  const blockedIds = useBlockedIds().data;
+  useReadReceipt(conversationId);
   const profileButton = (
     <Touchable aria-label="View profile" onPress={() => router.push(getPlayerPath(partner.id))}>
       <Avatar player={partner} size={44} />
@@ -17,9 +26,11 @@ export default function ConversationScreen() {
       title={partner.gamerTag || 'Conversation'}
       actions={partner.id && !partner.isDeleted && profileButton}
     >
-      <DataBoundary result={result} missingTitle="Conversation not found">
-        {(conversation) => <DirectThread conversation={conversation} partner={partner} />}
-      </DataBoundary>
+      <Thread
+        key={conversationId}
+        conversationId={conversationId}
+        lockReason={getLockReason(partner, blockedIds)}
+      />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { AppText, Screen, ScrollBody, SubmitButton, TextField } from '../../components/ui';
+import { AppText, Button, Screen, ScrollBody, SubmitButton, TextField } from '../../components/ui';
 import { getTournamentPath } from '../../constants/paths';
 import { tw } from '../../constants/theme';
 import { useActionForm } from '../../hooks/useRequestForm';
@@ -31,6 +31,13 @@ export default function JoinScreen() {
           onSubmitEditing={form.submit}
           style={tw`text-center font-display text-[28px] tracking-[4px]`}
         />
+        {form.error?.tournamentId && (
+          <Button
+            label="Open the tournament"
+            variant="secondary"
+            onPress={() => router.replace(getTournamentPath(form.error.tournamentId))}
+          />
+        )}
         <SubmitButton form={form} label="Join tournament" />
       </ScrollBody>
     </Screen>

@@ -2,8 +2,14 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { awayRangeSchema } from '../../league/scheduling/availability';
-import { formatDate } from '../../league/time';
+import { addDays, formatDate } from '../../league/time';
 import { CalendarPicker, Segmented, SubmitButton } from '../ui';
+
+function listDates({ from, to }) {
+  const dates = [];
+  for (let date = from; date <= to; date = addDays(date, 1)) dates.push(date);
+  return dates;
+}
 
 export default function AwayForm({ today, onSave, onClose }) {
   const form = useRequestForm({
@@ -34,6 +40,7 @@ export default function AwayForm({ today, onSave, onClose }) {
       />
       <CalendarPicker
         value={range[editedField]}
+        markedDates={listDates(range)}
         minDate={editedField === 'from' ? today : range.from}
         onChange={selectDate}
       />

@@ -7,6 +7,9 @@ import { formatMinuteOfDay } from '../../utils/timeText';
 import { getCellSlotIndex } from '../../utils/weekGrid';
 import { Icon } from '../ui';
 
+/** A screen reader can jump through the grid by these headings, two hours at a time. */
+const ROWS_PER_HEADING = 4;
+
 const CELL_STYLES = {
   painted: tw`m-px flex-1 rounded-md border border-green-700 bg-green-700`,
   hinted: tw`m-px flex-1 items-center justify-center rounded-md border border-amber-600 bg-amber-100`,
@@ -32,6 +35,15 @@ function GridRow({ row, cellStates, onToggle }) {
   const time = formatMinuteOfDay(row * SLOT_MINUTES);
   return (
     <View style={{ flexDirection: 'row', height: GRID_ROW_HEIGHT }}>
+      {row % ROWS_PER_HEADING === 0 && (
+        <View
+          accessible
+          role="heading"
+          aria-level={2}
+          aria-label={`From ${time}`}
+          style={tw`absolute h-full w-px`}
+        />
+      )}
       {cellStates.split(',').map((state, column) => (
         <GridCell
           key={column}

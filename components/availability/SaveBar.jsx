@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { getFixturePath } from '../../constants/paths';
 import { tw } from '../../constants/theme';
 import { useIsOffline } from '../../context/connection';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { formatCount } from '../../league/text';
 import { AppText, Button } from '../ui';
 
@@ -26,10 +27,13 @@ function describeDraft(
 export default function SaveBar({ draft, hasWaitingFixtures }) {
   const isOffline = useIsOffline();
   const { title, body, subject } = describeDraft(draft, { isOffline, hasWaitingFixtures });
+  useAnnouncement(draft.hasSaved && !draft.isDirty && `${title}. ${body}`);
   return (
     <View style={tw`min-h-16 flex-row items-center gap-3 px-4 pb-2`}>
       <View aria-live="polite" style={tw`flex-1`}>
-        <AppText variant="strong">{title}</AppText>
+        <AppText variant="strong" role="heading" aria-level={2}>
+          {title}
+        </AppText>
         <AppText variant="meta">{body}</AppText>
       </View>
       {subject ? (

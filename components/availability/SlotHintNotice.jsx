@@ -1,7 +1,9 @@
+import moment from 'moment';
 import { View } from 'react-native';
 import { tw } from '../../constants/theme';
 import { useIsOffline } from '../../context/connection';
 import { formatCount } from '../../league/text';
+import { formatMinuteOfDay } from '../../utils/timeText';
 import { AppText, Button } from '../ui';
 
 function describeHints({ data, error }, isOffline) {
@@ -11,7 +13,11 @@ function describeHints({ data, error }, isOffline) {
       : 'Looking for the best slots…';
   if (data.unlockedCount === 0)
     return 'No extra slots would help right now. Open a waiting match to see why.';
-  return `The marked slots would unlock ${formatCount(data.unlockedCount, 'match', 'matches')}.`;
+  const slotNames = data.slots.map(
+    ({ weekday, startMinute }) =>
+      `${moment.weekdaysShort(weekday)} ${formatMinuteOfDay(startMinute)}`,
+  );
+  return `${slotNames.join(', ')} would unlock ${formatCount(data.unlockedCount, 'match', 'matches')}.`;
 }
 
 export default function SlotHintNotice({ hints, onPaint }) {

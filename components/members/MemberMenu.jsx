@@ -10,7 +10,6 @@ export default function MemberMenu(props) {
   const {
     tournament,
     tables,
-    table,
     member: { userId, gamerTag },
     onClose,
   } = props;
@@ -67,7 +66,9 @@ export default function MemberMenu(props) {
     tournament.status === 'active' && {
       icon: 'calculator',
       label: 'Add or deduct points',
-      renderPanel: () => <AdjustPointsForm table={table} userId={userId} onClose={onClose} />,
+      renderPanel: () => (
+        <AdjustPointsForm tournamentId={tournament.id} userId={userId} onClose={onClose} />
+      ),
     },
     canAssignRoles &&
       defineConfirmation({

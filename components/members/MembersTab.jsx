@@ -6,7 +6,7 @@ import { toSearchKey } from '../../league/text';
 import { AppText, Card, DataBoundary, ListRow, ScrollBody, Section } from '../ui';
 import MemberRow from './MemberRow';
 import MembershipActions from './MembershipActions';
-import RemovedMembers from './RemovedMembers';
+import FormerMembers from './FormerMembers';
 import SpreadButton from './SpreadButton';
 
 function DivisionMembers({ tournament, tables, table }) {
@@ -53,7 +53,7 @@ export default function MembersTab({ tournament }) {
           ))
         }
       </DataBoundary>
-      {canManage && <RemovedMembers tournament={tournament} />}
+      {canManage && <FormerMembers tournament={tournament} />}
       {isMember(tournament, userId) && (
         <MembershipActions tournament={tournament} canManage={canManage} />
       )}

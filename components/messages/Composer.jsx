@@ -1,31 +1,31 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { tw } from '../../constants/theme';
+import { useAccount } from '../../context/account';
 import { describeError } from '../../firebase/errors';
 import { messageBodySchema } from '../../league/schemas/chat';
 import { showErrorToast } from '../../utils/toasts';
 import { Field, IconButton, Input, Notice } from '../ui';
+import { getPlatformInputProps } from './composerInput';
 
-export default function Composer({ lockReason, onSubmit }) {
-  const [text, setText] = useState('');
+export default function Composer({ conversationId, lockReason, onSubmit }) {
+  const { draftsByConversation } = useAccount();
+  const [text, setText] = useState(draftsByConversation.get(conversationId) ?? '');
   const parsed = messageBodySchema.safeParse(text);
 
+  const saveDraft = (nextText) => {
+    setText(nextText);
+    draftsByConversation.set(conversationId, nextText);
+  };
   const sendText = () => {
     if (!parsed.success) return;
-    setText('');
+    saveDraft('');
     onSubmit(parsed.data).catch((error) => {
-      setText(text);
+      saveDraft(text);
       showErrorToast(describeError(error).message);
     });
   };
-
-  // Only a browser's key events have shiftKey; on a phone, Return adds a line.
-  const sendOnEnter = (event) => {
-    const { key, shiftKey, isComposing } = event.nativeEvent;
-    if (key !== 'Enter' || shiftKey !== false || isComposing) return;
-    event.preventDefault();
-    sendText();
-  };
+  const platformProps = getPlatformInputProps(sendText);
 
   return (
     <View style={tw`border-t border-gray-200 bg-white px-3 py-2`}>
@@ -35,13 +35,16 @@ export default function Composer({ lockReason, onSubmit }) {
         <Field error={text.trim() === '' ? null : parsed.error?.issues[0]}>
           <View style={tw`flex-row items-end gap-2`}>
             <Input
+              {...platformProps}
               multiline
               aria-label="Message"
               placeholder="Message"
               value={text}
-              onChangeText={setText}
-              onKeyPress={sendOnEnter}
-              style={tw`max-h-32 min-h-11 flex-1 rounded-2xl bg-gray-50 py-2.5`}
+              onChangeText={saveDraft}
+              style={[
+                tw`max-h-32 min-h-11 flex-1 rounded-2xl bg-gray-50 py-2.5`,
+                platformProps.style,
+              ]}
             />
             <IconButton
               icon="send"

@@ -6,7 +6,7 @@ import { useConversationPartner, useUnreadCounts } from '../../hooks/useChat';
 import { AppText, Avatar, Timestamp, Touchable } from '../ui';
 
 export default function ConversationRow({ conversation }) {
-  const partner = useConversationPartner(conversation);
+  const partner = useConversationPartner(conversation.id);
   const unreadCount = useUnreadCounts()[conversation.id] ?? 0;
   const { senderId, preview, isDeleted, createdAt } = conversation.lastMessage;
   const previewText = isDeleted

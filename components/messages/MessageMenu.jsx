@@ -19,7 +19,7 @@ export default function MessageMenu({ message, isOwn, canModerate, onClose }) {
       description: 'You may no longer be able to write here, or you sent too many at once.',
       onSelect: () => messageQueue.retry(message.clientId),
     },
-    hasFailed && {
+    !isStored && {
       icon: 'trash',
       tone: 'danger',
       label: 'Discard',

@@ -5,7 +5,7 @@ import { tw } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useBlockedIds, useMessages } from '../../hooks/useChat';
 import { useProfile } from '../../hooks/useSession';
-import { Button, DataBoundary, EmptyState } from '../ui';
+import { DataBoundary, EmptyState, LoadMoreButton } from '../ui';
 import Composer from './Composer';
 import MessageBubble from './MessageBubble';
 
@@ -28,9 +28,10 @@ export default function Thread({ conversationId, isGroup, canModerate, lockReaso
   const bottomInset = useBottomInset();
   const containerRef = useRef(null);
   const listRef = useRef(null);
-  // The keyboard-avoiding view needs its own distance from the top of the window.
+  // For the keyboard-avoiding view. measureInWindow would omit Android's status bar.
   const [windowOffset, setWindowOffset] = useState(0);
-  const measureOffset = () => containerRef.current?.measureInWindow((_, y) => setWindowOffset(y));
+  const measureOffset = () =>
+    containerRef.current?.measure((x, y, width, height, pageX, pageY) => setWindowOffset(pageY));
 
   const sendAndScroll = async (body) => {
     await result.sendMessage(body);
@@ -78,14 +79,7 @@ export default function Thread({ conversationId, isGroup, canModerate, lockReaso
               isInfiniteScrollEnabled: true,
               onPress: result.loadMore,
             }}
-            renderLoadEarlier={() => (
-              <Button
-                label="Earlier messages"
-                variant="link"
-                isBusy={result.isLoadingMore}
-                onPress={result.loadMore}
-              />
-            )}
+            renderLoadEarlier={() => <LoadMoreButton result={result} label="Earlier messages" />}
             renderDay={renderNothing}
             renderMessage={({ currentMessage, previousMessage }) => (
               <MessageBubble
@@ -95,7 +89,13 @@ export default function Thread({ conversationId, isGroup, canModerate, lockReaso
                 canModerate={canModerate}
               />
             )}
-            renderInputToolbar={<Composer lockReason={lockReason} onSubmit={sendAndScroll} />}
+            renderInputToolbar={
+              <Composer
+                conversationId={conversationId}
+                lockReason={lockReason}
+                onSubmit={sendAndScroll}
+              />
+            }
           />
         )}
       </DataBoundary>

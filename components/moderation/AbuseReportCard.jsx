@@ -43,7 +43,7 @@ export default function AbuseReportCard({ report, canSuspend }) {
       {canSuspend &&
         renderDecision('suspend', {
           label: 'Suspend account',
-          message: `${removal.message} ${gamerTag} can no longer sign in.`,
+          message: `${removal.message} ${gamerTag} can no longer play or post.`,
         })}
       <ActionButton
         label="Dismiss"

@@ -7,16 +7,22 @@ import { AppText } from '../ui';
 const HALF_HEIGHT = 40;
 const DRAW_BAR_HEIGHT = 3;
 
+function describeResult({ outcome, goalsFor, goalsAgainst, isWalkover }) {
+  return `${OUTCOMES[outcome].label} ${isWalkover ? 'by walkover' : `${goalsFor}–${goalsAgainst}`}`;
+}
+
 /** The goal margin of each of `fixtures`, which arrive newest first and are drawn oldest first. */
 export default function FormChart({ userId, fixtures }) {
   if (fixtures.length === 0)
     return <AppText variant="meta">The form chart starts with the first confirmed result.</AppText>;
-  const results = fixtures.map((fixture) => getPlayerResult(fixture, userId)).reverse();
-  const margins = results.map((result) => Math.abs(result.goalsFor - result.goalsAgainst));
-  const pointsPerGoal = HALF_HEIGHT / Math.max(1, ...margins);
-  const summary = results
-    .map((result) => `${OUTCOMES[result.outcome].label} ${result.goalsFor}–${result.goalsAgainst}`)
-    .join(', ');
+  const results = fixtures
+    .map((fixture) => ({ ...getPlayerResult(fixture, userId), isWalkover: fixture.isWalkover }))
+    .reverse();
+  const margins = results.map((result) =>
+    result.isWalkover ? 0 : Math.abs(result.goalsFor - result.goalsAgainst),
+  );
+  const barHeightPerGoal = HALF_HEIGHT / Math.max(1, ...margins);
+  const summary = results.map(describeResult).join(', ');
   return (
     <>
       <AppText variant="eyebrow">Form: goal margin, oldest first</AppText>
@@ -28,7 +34,7 @@ export default function FormChart({ userId, fixtures }) {
       >
         <View style={tw.style('absolute inset-x-0 h-px bg-gray-300', { top: HALF_HEIGHT })} />
         {results.map(({ outcome }, index) => {
-          const height = margins[index] * pointsPerGoal || DRAW_BAR_HEIGHT;
+          const height = margins[index] * barHeightPerGoal || DRAW_BAR_HEIGHT;
           return (
             <View key={index} style={tw`w-[10%] items-center gap-1`}>
               <View style={{ height: 2 * HALF_HEIGHT }}>

@@ -1,52 +1,63 @@
 import { View } from 'react-native';
 import { tw } from '../../constants/theme';
 import { useTimeSuggestions } from '../../hooks/useFixtures';
+import { usePlayerSummary } from '../../hooks/usePlayers';
 import { useProfile } from '../../hooks/useSession';
-import { getOpponentTag } from '../../league/fixtures/fixture';
+import { getOpponentId } from '../../league/outcomes';
 import { formatKickOff, MINUTE_MS } from '../../league/time';
-import { formatDuration, formatWeekday } from '../../utils/timeText';
+import { formatClockTime, formatDuration, formatWeekday } from '../../utils/timeText';
 import { ActionButton, AppText, DataBoundary } from '../ui';
 
-function describeExtension({ minutes, direction }) {
+function describeFit({ type, minutes }) {
+  if (type === 'outside') return 'add an extra slot';
   const duration = formatDuration(minutes * MINUTE_MS);
-  return direction === 'later' ? `stay on ${duration} longer` : `start ${duration} earlier`;
+  return type === 'later' ? `stay on ${duration} longer` : `start ${duration} earlier`;
 }
 
-function describeSuggestion({ kickOff, own, opponent }, opponentTag, timeZone) {
+function describeSuggestion({ kickOff, ownFit, opponentFit, exceedsPace }, opponent, timeZone) {
+  const opponentTime = formatClockTime(kickOff, opponent.timeZone ?? timeZone);
   const sentences = [
-    own.minutes > 0 && `You’d ${describeExtension(own)} on ${formatWeekday(kickOff, timeZone)}.`,
-    opponent.minutes > 0 && `${opponentTag} would ${describeExtension(opponent)}.`,
+    ownFit.type === 'inside'
+      ? 'It’s in your week.'
+      : `You’d ${describeFit(ownFit)} on ${formatWeekday(kickOff, timeZone)}.`,
+    opponentFit.type !== 'inside' && `${opponent.gamerTag} would ${describeFit(opponentFit)}.`,
+    opponentTime !== formatClockTime(kickOff, timeZone) && `It’s ${opponentTime} for them.`,
+    exceedsPace && 'It goes past a weekly limit or a break.',
   ];
-  return sentences.filter(Boolean).join(' ') || 'Fits your week.';
+  return sentences.filter(Boolean).join(' ');
 }
 
 export default function SuggestionList({ fixture, onProposed }) {
   const { id: userId, timeZone } = useProfile();
+  const opponent = usePlayerSummary(getOpponentId(fixture, userId));
   const result = useTimeSuggestions(fixture);
   const renderSuggestion = (suggestion) => (
-    <View
-      key={suggestion.kickOff}
-      style={tw`flex-row items-center gap-3 rounded-xl bg-gray-100 p-3`}
-    >
-      <View style={tw`flex-1`}>
-        <AppText variant="strong">{formatKickOff(suggestion.kickOff, timeZone)}</AppText>
-        <AppText variant="meta">
-          {describeSuggestion(suggestion, getOpponentTag(fixture, userId), timeZone)}
+    <View key={suggestion.kickOff} style={tw`gap-1 rounded-xl bg-gray-100 p-3`}>
+      <View style={tw`flex-row items-center gap-3`}>
+        <AppText variant="heading" style={tw`flex-1`}>
+          {formatKickOff(suggestion.kickOff, timeZone)}
         </AppText>
+        <ActionButton
+          label="Propose"
+          aria-label={`Propose ${formatKickOff(suggestion.kickOff, timeZone)}`}
+          isCompact
+          action="proposeTime"
+          input={{ fixtureId: fixture.id, kickOff: suggestion.kickOff }}
+          onSuccess={onProposed}
+        />
       </View>
-      <ActionButton
-        label="Propose"
-        aria-label={`Propose ${formatKickOff(suggestion.kickOff, timeZone)}`}
-        isCompact
-        action="proposeTime"
-        input={{ fixtureId: fixture.id, kickOff: suggestion.kickOff }}
-        onSuccess={onProposed}
-      />
+      <AppText variant="meta">{describeSuggestion(suggestion, opponent, timeZone)}</AppText>
     </View>
   );
   return (
     <DataBoundary result={result}>
-      {({ suggestions }) => suggestions.map(renderSuggestion)}
+      {({ suggestions }) =>
+        suggestions.length > 0 ? (
+          suggestions.map(renderSuggestion)
+        ) : (
+          <AppText variant="meta">There’s no time to suggest before the deadline.</AppText>
+        )
+      }
     </DataBoundary>
   );
 }

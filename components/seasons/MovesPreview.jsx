@@ -12,6 +12,10 @@ export default function MovesPreview({ form, tournament, tables }) {
     tables,
     keepLonePlayers,
   });
+  const isTopDivisionAllRelegated =
+    tables.length > 1 &&
+    allocation[0].length > 0 &&
+    allocation[0].length <= tournament.promoteCount;
   const rowsById = keyBy(
     tables.flatMap((table) => table.rows),
     'userId',
@@ -47,6 +51,12 @@ export default function MovesPreview({ form, tournament, tables }) {
         </Section>
       )}
       <Section title="Divisions">
+        {isTopDivisionAllRelegated && (
+          <Notice
+            tone="warning"
+            message={`Everyone in ${tables[0].divisionName} would be relegated, even its champion. Move more players into it, or promote fewer in Settings.`}
+          />
+        )}
         <Card isFlush>
           {tables.map((table, index) => (
             <ListRow

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import range from 'lodash/range';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -8,7 +9,9 @@ import { ChipGroup, ChipRow, EmptyState, ScrollBody, UnderlineTabs } from '../ui
 
 export default function SeasonArchive({ tournament }) {
   const lastClosedSeason = tournament.seasonNumber - (tournament.status === 'finished' ? 0 : 1);
-  const [selectedSeason, setSelectedSeason] = useState(null);
+  const [selectedSeason, setSelectedSeason] = useState(
+    Number(useLocalSearchParams().season) || null,
+  );
   const [selectedTab, setSelectedTab] = useState('Final tables');
   const seasonNumber = selectedSeason ?? lastClosedSeason;
 
@@ -44,7 +47,12 @@ export default function SeasonArchive({ tournament }) {
         onSelect={setSelectedTab}
       />
       {selectedTab === 'Results' ? (
-        <FixturesTab key={seasonNumber} tournament={tournament} seasonNumber={seasonNumber} />
+        <FixturesTab
+          key={seasonNumber}
+          initialStatus="confirmed"
+          tournament={tournament}
+          seasonNumber={seasonNumber}
+        />
       ) : (
         <ScrollBody>
           <SeasonTables tournament={tournament} seasonNumber={seasonNumber} />

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { combineResults } from '../../hooks/useLiveData';
 import { useOpenFixtures, useStandings } from '../../hooks/useTournaments';
 import { findChampionId } from '../../league/standings';
@@ -10,6 +11,16 @@ import ChampionBanner from './ChampionBanner';
 export default function SeasonEndFrame({ tournament, form, submitLabel, renderDetails }) {
   const standings = useStandings(tournament);
   const { unplayedCount, unresolved } = useOpenFixtures(tournament);
+  const [openedSeasonNumber] = useState(tournament.seasonNumber);
+  if (tournament.status === 'finished') return <Notice title="This tournament has ended" />;
+  if (tournament.seasonNumber !== openedSeasonNumber)
+    return (
+      <Notice
+        tone="success"
+        title={`Season ${openedSeasonNumber} is closed`}
+        message="The next season’s fixtures are being drawn."
+      />
+    );
   return (
     <DataBoundary result={combineResults(standings, unplayedCount, unresolved)}>
       {([tables, voidedCount, blockers]) => (

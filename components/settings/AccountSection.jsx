@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { PATHS } from '../../constants/paths';
 import { useAccount } from '../../context/account';
-import { useIsModerator, useUnsentMessageCount } from '../../hooks/useChat';
+import { useIsModerator, useUnsentMessages } from '../../hooks/useChat';
 import { useSignOut } from '../../hooks/useSession';
 import { formatCount } from '../../league/text';
 import { AppText, Button, Card, ListRow, Notice, Section, SheetTrigger } from '../ui';
 
 function SignOutPanel() {
-  const unsentCount = useUnsentMessageCount();
+  const unsentCount = useUnsentMessages().length;
   const signOut = useSignOut();
   return (
     <>

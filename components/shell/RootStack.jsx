@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { useProfile, useSession } from '../../hooks/useSession';
+import { useSessionCleanup } from '../../hooks/useSessionCleanup';
 import { DataBoundary, Screen, Wordmark } from '../ui';
 
 const PRIVATE_ROUTES = [
@@ -39,6 +40,7 @@ export default function RootStack() {
   const [hasResolved, setHasResolved] = useState(false);
   if (!hasResolved && status !== 'restoring' && status !== 'loadingProfile') setHasResolved(true);
 
+  useSessionCleanup(status);
   useEffect(() => {
     hideSplashScreen();
   }, []);

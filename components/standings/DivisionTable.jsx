@@ -2,12 +2,13 @@ import { useRef } from 'react';
 import { View } from 'react-native';
 import { tw } from '../../constants/theme';
 import { useProfile } from '../../hooks/useSession';
-import { listTableNotes } from '../../utils/tableText';
+import { isAdmin } from '../../league/roles';
 import ChampionBanner from '../seasons/ChampionBanner';
-import { AppText, Card, Icon, IconButton, SheetTrigger } from '../ui';
+import { AppText, Card, IconButton, SheetTrigger } from '../ui';
 import ShareTableMenu from './ShareTableMenu';
 import StandingRow from './StandingRow';
-import { COLUMNS, MAX_CELL_FONT_SCALE, ZONES } from './tableLayout';
+import TableFooter from './TableFooter';
+import { COLUMNS, MAX_CELL_FONT_SCALE } from './tableLayout';
 
 function ColumnHeadings() {
   return (
@@ -23,31 +24,6 @@ function ColumnHeadings() {
           style={tw.style('text-center', { width })}
         >
           {heading}
-        </AppText>
-      ))}
-    </View>
-  );
-}
-
-function TableFooter({ table }) {
-  const zoneNames = Object.keys(ZONES).filter((name) =>
-    table.rows.some((row) => row.zone === name),
-  );
-  const notes = table.rows.length === 0 ? ['No players in this division.'] : listTableNotes(table);
-  if (zoneNames.length === 0 && notes.length === 0) return null;
-  return (
-    <View style={tw`gap-1 border-t border-gray-100 px-3 py-2`}>
-      <View style={tw`flex-row gap-4`}>
-        {zoneNames.map((name) => (
-          <View key={name} style={tw`flex-row items-center gap-1`}>
-            <Icon name={ZONES[name].icon} size={12} color={ZONES[name].color} />
-            <AppText variant="meta">{ZONES[name].label}</AppText>
-          </View>
-        ))}
-      </View>
-      {notes.map((note, index) => (
-        <AppText key={index} variant="meta">
-          {note}
         </AppText>
       ))}
     </View>
@@ -79,7 +55,7 @@ export default function DivisionTable({ tournament, table }) {
               isOwn={row.userId === userId}
             />
           ))}
-          <TableFooter table={table} />
+          <TableFooter table={table} canUndo={!table.isFinal && isAdmin(tournament, userId)} />
         </Card>
         {/* Outside the card, so that the shared picture doesn't include it. */}
         <SheetTrigger

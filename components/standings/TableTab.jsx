@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { getTournamentPath } from '../../constants/paths';
-import { useAvailability } from '../../hooks/useAvailability';
+import { useHasOwnSlots } from '../../hooks/useAvailability';
 import { useProfile } from '../../hooks/useSession';
 import { isMember } from '../../league/roles';
 import { formatCount } from '../../league/text';
@@ -12,13 +12,22 @@ import SeasonTables from './SeasonTables';
 
 export default function TableTab({ tournament }) {
   const { id: userId } = useProfile();
-  const hasNoSlots = useAvailability().data?.slots.length === 0;
+  const hasOwnSlots = useHasOwnSlots();
   return (
     <ScrollBody>
-      {hasNoSlots && isMember(tournament, userId) && tournament.status !== 'finished' && (
+      {!hasOwnSlots && isMember(tournament, userId) && tournament.status !== 'finished' && (
         <PaintWeekNotice />
       )}
       <SeasonPrompt tournament={tournament} />
+      {tournament.seasonNumber > 1 && (
+        <Card isFlush>
+          <ListRow
+            icon="ribbon"
+            title="Past seasons"
+            onPress={() => router.push(getTournamentPath(tournament.id, 'seasons'))}
+          />
+        </Card>
+      )}
       <SeasonTables tournament={tournament} seasonNumber={tournament.seasonNumber} />
       <Card isFlush>
         <ListRow
@@ -26,13 +35,6 @@ export default function TableTab({ tournament }) {
           title={`Deadline: ${formatDate(tournament.deadline)}`}
           subtitle={`${formatCount(tournament.legs, 'leg')} · ${tournament.matchMinutes}-minute matches`}
         />
-        {tournament.seasonNumber > 1 && (
-          <ListRow
-            icon="ribbon"
-            title="Past seasons"
-            onPress={() => router.push(getTournamentPath(tournament.id, 'seasons'))}
-          />
-        )}
       </Card>
       {tournament.houseRules !== '' && (
         <Section title="House rules">

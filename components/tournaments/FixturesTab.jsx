@@ -37,11 +37,11 @@ function listScopeOptions(tables, isPlayer) {
   ];
 }
 
-export default function FixturesTab({ tournament, seasonNumber }) {
+export default function FixturesTab({ tournament, seasonNumber, initialStatus = null }) {
   const { id: userId } = useProfile();
   const tables = useStandings(tournament, seasonNumber).data ?? [];
   const [scope, setScope] = useState(null);
-  const [status, setStatus] = useState(null);
+  const [status, setStatus] = useState(initialStatus);
   const [round, setRound] = useState(null);
   const fixtures = useSeasonFixtures({
     tournamentId: tournament.id,

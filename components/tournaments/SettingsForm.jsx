@@ -1,14 +1,17 @@
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
+import range from 'lodash/range';
 import { useState } from 'react';
 import { getTournamentPath } from '../../constants/paths';
 import { useActionCaller } from '../../hooks/useRequest';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { useStandings } from '../../hooks/useTournaments';
+import { LIMITS } from '../../league/limits';
 import { updateTournamentSchema } from '../../league/schemas/tournaments';
 import { goBack } from '../../utils/navigation';
 import { DataBoundary, DiscardGuard, SubmitButton, TextField } from '../ui';
+import DivisionFields from './DivisionFields';
 import TournamentFields from './TournamentFields';
 
 function LoadedSettingsForm({ tournament, tables }) {
@@ -17,7 +20,9 @@ function LoadedSettingsForm({ tournament, tables }) {
   const [initialValues] = useState({
     ...pick(tournament, Object.keys(updateTournamentSchema.shape)),
     tournamentId,
-    divisionNames: tables.map((table) => table.divisionName),
+    divisionNames: range(LIMITS.divisionCount.max).map(
+      (index) => tables[index]?.divisionName ?? `Division ${index + 1}`,
+    ),
   });
   // Only edited fields are sent, so that another admin's concurrent edit survives.
   const pickEdited = (values) =>
@@ -39,14 +44,7 @@ function LoadedSettingsForm({ tournament, tables }) {
         hint="Shown to everyone under the table."
         multiline
       />
-      {initialValues.divisionNames.map((_, index) => (
-        <TextField
-          key={index}
-          form={form}
-          name={`divisionNames.${index}`}
-          label={`Division ${index + 1} name`}
-        />
-      ))}
+      <DivisionFields form={form} tournament={tournament} tables={tables} />
       <SubmitButton form={form} label="Save changes" />
       <DiscardGuard form={form} />
     </>

@@ -4,11 +4,11 @@ import { useTournament } from '../../hooks/useTournaments';
 import { getRoleRefusal } from '../../league/roles';
 import { DataBoundary, Notice, Screen, ScrollBody } from '../ui';
 
-/** The frame of a route below a tournament. `content` receives `tournament` if the user has `role`. */
+/** The frame of a route below a tournament. `content` receives `tournament` if the user has `requiredRole`. */
 export default function TournamentScreen({ title, requiredRole, content: Content }) {
   const { id: userId } = useProfile();
   const result = useTournament(useLocalSearchParams().tournamentId);
-  const refusal = requiredRole && result.data && getRoleRefusal(result.data, userId, requiredRole);
+  const refusal = result.data && getRoleRefusal(result.data, userId, requiredRole);
   return (
     <Screen title={title} subtitle={result.data?.name} colorHex={result.data?.colorHex}>
       <DataBoundary result={result} missingTitle="Tournament not found">

@@ -5,13 +5,13 @@ import { describeOccupancy, describeTournamentStatus } from '../../utils/tournam
 import { Card, ListRow, Pill } from '../ui';
 import TournamentIcon from './TournamentIcon';
 
-export default function TournamentSummaryCard({ tournament }) {
+export default function TournamentSummaryCard({ tournament, subtitle }) {
   return (
     <Card isFlush style={tw`py-1`}>
       <ListRow
         leading={<TournamentIcon tournament={tournament} />}
         title={tournament.name}
-        subtitle={describeOccupancy(tournament)}
+        subtitle={subtitle ?? describeOccupancy(tournament)}
         trailing={<Pill {...describeTournamentStatus(tournament)} />}
         onPress={() => router.push(getTournamentPath(tournament.id))}
       />

@@ -18,7 +18,7 @@ export default function AppText({ variant = 'body', color, style, ...textProps }
     <Text
       maxFontSizeMultiplier={1.6}
       {...textProps}
-      style={[tw.style(CLASSES_BY_VARIANT[variant], color && `text-${color}`), style]}
+      style={[tw.style('min-w-0', CLASSES_BY_VARIANT[variant], color && `text-${color}`), style]}
     />
   );
 }

@@ -33,7 +33,13 @@ function CalendarDay({ date, state, marking, onPress }) {
 }
 
 /** Dates are YYYY-MM-DD. */
-export default function CalendarPicker({ value, minDate, maxDate, onChange }) {
+export default function CalendarPicker({
+  value,
+  markedDates = [value],
+  minDate,
+  maxDate,
+  onChange,
+}) {
   return (
     <Calendar
       hideExtraDays
@@ -41,7 +47,7 @@ export default function CalendarPicker({ value, minDate, maxDate, onChange }) {
       current={value}
       minDate={minDate}
       maxDate={maxDate}
-      markedDates={{ [value]: { selected: true } }}
+      markedDates={Object.fromEntries(markedDates.map((date) => [date, { selected: true }]))}
       customHeader={CalendarMonthHeader}
       dayComponent={CalendarDay}
       onDayPress={(day) => onChange(day.dateString)}

@@ -44,7 +44,7 @@ export default function DataBoundary({ result, missingTitle = 'Not found', child
   }
   return (
     <ActivityIndicator
-      aria-label="Loading"
+      accessibilityLabel="Loading"
       size="large"
       color={tw.color('green-700')}
       style={tw`py-10`}

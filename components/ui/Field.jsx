@@ -1,9 +1,11 @@
 import { View } from 'react-native';
 import { tw } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import AppText from './AppText';
 
 /** A label above a control, with its error or hint beneath. */
 export default function Field({ label, hint, error, children }) {
+  useAnnouncement(error?.message);
   return (
     <View style={tw`gap-1.5`}>
       {label && (

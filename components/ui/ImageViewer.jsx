@@ -1,11 +1,16 @@
 import { Image } from 'expo-image';
-import { Modal, View } from 'react-native';
+import { Modal, useWindowDimensions } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Zoom from 'react-native-zoom-reanimated';
 import { tw } from '../../constants/theme';
+import { useCloseOnBlur } from '../../hooks/useCloseOnBlur';
 import IconButton from './IconButton';
 
 export default function ImageViewer({ imageUrl, label, onClose }) {
   const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  useCloseOnBlur(onClose);
   return (
     <Modal
       statusBarTranslucent
@@ -14,20 +19,24 @@ export default function ImageViewer({ imageUrl, label, onClose }) {
       aria-label={label}
       onRequestClose={onClose}
     >
-      <View style={tw`flex-1 bg-black`}>
-        <Image
-          source={imageUrl}
-          accessibilityLabel={label}
-          contentFit="contain"
-          style={tw`flex-1`}
-        />
+      {/* On Android a modal is a separate window, outside the app's gesture root. */}
+      <GestureHandlerRootView style={tw`flex-1 bg-black`}>
+        <Zoom>
+          <Image
+            source={imageUrl}
+            accessibilityLabel={label}
+            contentFit="contain"
+            allowDownscaling={false}
+            style={{ width, height }}
+          />
+        </Zoom>
         <IconButton
           icon="close"
           label="Close"
           onPress={onClose}
           style={tw.style('absolute right-4', { top: insets.top + 12 })}
         />
-      </View>
+      </GestureHandlerRootView>
     </Modal>
   );
 }

@@ -1,11 +1,11 @@
 import { FlatList } from 'react-native';
 import { tw } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useBottomInset';
-import Button from './Button';
 import DataBoundary from './DataBoundary';
+import LoadMoreButton from './LoadMoreButton';
 
 /** A virtualized list of `result.data`, whose items have an `id`. It loads more at its end. */
-export default function ListBody({ result, renderItem, emptyState, isFlush }) {
+export default function ListBody({ result, renderItem, header, emptyState, isFlush }) {
   const bottomInset = useBottomInset();
   return (
     <DataBoundary result={result}>
@@ -13,17 +13,9 @@ export default function ListBody({ result, renderItem, emptyState, isFlush }) {
         <FlatList
           data={items}
           renderItem={({ item, index }) => renderItem(item, items[index - 1])}
+          ListHeaderComponent={header}
           ListEmptyComponent={emptyState}
-          ListFooterComponent={
-            result.hasMore ? (
-              <Button
-                label="Show more"
-                variant="link"
-                isBusy={result.isLoadingMore}
-                onPress={result.loadMore}
-              />
-            ) : null
-          }
+          ListFooterComponent={<LoadMoreButton result={result} />}
           onEndReached={result.loadMore}
           onEndReachedThreshold={0.1}
           keyboardDismissMode="on-drag"

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { TONES, tw } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import AppText from './AppText';
 import Icon from './Icon';
 
@@ -13,6 +14,7 @@ const ICONS_BY_TONE = {
 
 export default function Notice({ tone = 'info', icon, title, message, children }) {
   const { surface, border, text } = TONES[tone];
+  useAnnouncement(tone === 'danger' && message);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}

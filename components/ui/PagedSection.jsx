@@ -1,5 +1,5 @@
 import { Fragment } from 'react';
-import Button from './Button';
+import LoadMoreButton from './LoadMoreButton';
 import Section from './Section';
 
 /** A section for a short paged list. It renders nothing while the list is empty. */
@@ -10,14 +10,7 @@ export default function PagedSection({ result, renderItem, ...sectionProps }) {
       {result.data.map((item) => (
         <Fragment key={item.id}>{renderItem(item)}</Fragment>
       ))}
-      {result.hasMore && (
-        <Button
-          label="Show more"
-          variant="link"
-          isBusy={result.isLoadingMore}
-          onPress={result.loadMore}
-        />
-      )}
+      <LoadMoreButton result={result} />
     </Section>
   );
 }

@@ -1,9 +1,12 @@
 import { View } from 'react-native';
 import { tw } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
 export default function Stepper({ label, value, range, step = 1, formatValue = String, onChange }) {
+  const valueText = String(formatValue(value));
+  useAnnouncement(valueText, valueText);
   return (
     <View style={tw`flex-row items-center gap-1`}>
       <AppText variant="strong" style={tw`flex-1`}>
@@ -16,7 +19,7 @@ export default function Stepper({ label, value, range, step = 1, formatValue = S
         onPress={() => onChange(Math.max(range.min, value - step))}
       />
       <AppText variant="heading" aria-live="polite" style={tw`min-w-17 text-center`}>
-        {formatValue(value)}
+        {valueText}
       </AppText>
       <IconButton
         icon="add"

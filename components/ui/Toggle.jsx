@@ -10,7 +10,7 @@ export default function Toggle({ label, description, value, disabled, onChange }
         {description && <AppText variant="meta">{description}</AppText>}
       </View>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={value}
         disabled={disabled}
         onValueChange={onChange}

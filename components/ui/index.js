@@ -22,6 +22,7 @@ export { default as ImageViewer } from './ImageViewer';
 export { default as Input } from './Input';
 export { default as ListBody } from './ListBody';
 export { default as ListRow } from './ListRow';
+export { default as LoadMoreButton } from './LoadMoreButton';
 export { default as Menu } from './Menu';
 export { default as Notice } from './Notice';
 export { default as PagedSection } from './PagedSection';

@@ -48,14 +48,14 @@ async function playFirstLeg(tournamentId, players) {
   }
 }
 
-async function seedConversations(tournamentId, [owner, admin, striker]) {
+async function seedConversations(tournamentId, [owner, admin, member]) {
   await owner.sendMessage(
     tournamentId,
     'Welcome to the demo league. Paint your week and the matches book themselves.',
   );
   await admin.sendMessage(tournamentId, 'Remember to screenshot the final score.');
-  const { conversationId } = await striker.callAction('openConversation', { userId: owner.id });
-  await striker.sendMessage(conversationId, 'Ready for the return leg?');
+  const { conversationId } = await member.callAction('openConversation', { userId: owner.id });
+  await member.sendMessage(conversationId, 'Ready for the return leg?');
 }
 
 /** Creates a two-division league in mid-season and a draft, through the real actions. */
@@ -63,7 +63,7 @@ export async function seedDemoData() {
   const accounts = [];
   for (const login of DEMO_LOGINS) accounts.push(await signUpPlayer(login));
   const players = accounts.slice(0, -1);
-  const [owner, admin, striker] = players;
+  const [owner, admin, member] = players;
   const [rookie, spectator] = accounts.slice(-2);
 
   for (const [index, player] of players.filter((candidate) => candidate !== rookie).entries()) {
@@ -92,7 +92,7 @@ export async function seedDemoData() {
   await playFirstLeg(tournamentId, players);
   await seedConversations(tournamentId, players);
 
-  await createTournament([owner, striker, rookie], {
+  await createTournament([owner, member, rookie], {
     name: 'Demo Cup',
     colorHex: '#c2410c',
     divisionCount: 1,
@@ -100,6 +100,6 @@ export async function seedDemoData() {
     legs: 1,
   });
   await spectator.followPlayer(owner.id);
-  await owner.followPlayer(striker.id);
+  await owner.followPlayer(member.id);
   await Promise.all(accounts.map((account) => account.close()));
 }

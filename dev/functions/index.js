@@ -34,7 +34,7 @@ export const {
 } = createFunctions(() => backend);
 
 export const devTick = onRequest(async (request, response) => {
-  const { errors } = await runDueWork(backend);
+  const { errors } = await runDueWork(backend, { batchSize: Infinity });
   response.json({ errors: errors.map(String) });
 });
 

@@ -3,7 +3,7 @@ import { createServer } from 'node:net';
 import which from 'which';
 
 const INSTALL_HINTS = {
-  firebase: 'Install the Firebase CLI: npm install --global firebase-tools',
+  firebase: 'Install the Firebase CLI: npm install --global firebase-tools@14',
   java: 'Install Java, which the Firestore emulator runs on.',
 };
 

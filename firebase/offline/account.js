@@ -4,15 +4,14 @@ import { sendMessage } from '../writes/messages';
 import { createAccountStorage } from './accountStorage';
 import { LiveStore } from './liveStore';
 import { MessageQueue } from './messageQueue';
-import { createMirror } from './mirror';
 
 /** Everything that the app holds for one signed-in account. Nothing is shared between accounts. */
 export function openAccount(client, { userId, email }) {
   const storage = createAccountStorage(userId);
   const liveStore = new LiveStore({
     subscribeToData: (spec, onData, onError) => subscribeToData(client, spec, onData, onError),
-    mirror: createMirror(storage),
-    probeSpec: selectPlayer(userId),
+    storage,
+    profileSpec: selectPlayer(userId),
   });
   const messageQueue = new MessageQueue({
     storage,
@@ -24,5 +23,5 @@ export function openAccount(client, { userId, email }) {
     liveStore.dispose();
     messageQueue.dispose();
   }
-  return { userId, email, liveStore, messageQueue, close };
+  return { userId, email, liveStore, messageQueue, draftsByConversation: new Map(), close };
 }

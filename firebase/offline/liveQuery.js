@@ -8,9 +8,9 @@ const RETRY_DELAY_MS = 10_000;
 
 /** One shared listener with its offline mirror. State is `{ data, error }`; `data` starts undefined. */
 export class LiveQuery extends Observable {
-  constructor({ subscribeToServer, mirror, mirrorKey, onStatusChange, onIdle }) {
+  constructor({ subscribeToServer, mirrorEntry, onStatusChange, onIdle }) {
     super({ data: undefined, error: null });
-    Object.assign(this, { subscribeToServer, mirror, mirrorKey, onStatusChange, onIdle });
+    Object.assign(this, { subscribeToServer, mirrorEntry, onStatusChange, onIdle });
   }
 
   handleListenerChange() {
@@ -42,9 +42,9 @@ export class LiveQuery extends Observable {
   }
 
   async restoreFromMirror() {
-    const data = this.mirrorKey ? await this.mirror.readEntry(this.mirrorKey) : undefined;
-    const isNeeded = this.state.data === undefined && !isPermissionDenied(this.state.error);
-    if (isNeeded && data !== undefined) this.setState({ ...this.state, data });
+    const data = await this.mirrorEntry.read();
+    const shouldRestore = this.state.data === undefined && !isPermissionDenied(this.state.error);
+    if (shouldRestore && data !== undefined) this.setState({ ...this.state, data });
   }
 
   handleSnapshot = ({ data, isFromCache }) => {
@@ -53,15 +53,15 @@ export class LiveQuery extends Observable {
     if (isFromCache) return;
     // Unchanged documents keep their identity, so their rows don't re-render.
     this.setState({ data: replaceEqualDeep(this.state.data, data), error: null });
-    if (this.mirrorKey) this.mirror.writeEntry(this.mirrorKey, data);
+    this.mirrorEntry.write(data);
   };
 
   handleError = (error) => {
     this.disconnect();
     if (isPermissionDenied(error)) {
-      // Access has ended, so the local copy goes too.
       this.setState({ data: undefined, error });
-      if (this.mirrorKey) this.mirror.removeEntry(this.mirrorKey);
+      this.onStatusChange('denied');
+      this.mirrorEntry.remove();
       return;
     }
     this.setState({ ...this.state, error });

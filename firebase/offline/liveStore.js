@@ -1,20 +1,23 @@
 import { LiveQuery } from './liveQuery';
+import { createMirror } from './mirror';
 import { Observable } from './observable';
 
-/** Later pages of a list are not mirrored. */
-const MAX_MIRRORED_LIMIT = 30;
+// Sized to stay well inside the 6 MB that AsyncStorage has on Android.
+const MAX_MIRRORED_LISTS = 120;
+const MAX_MIRRORED_DOCUMENTS = 150;
 
 /**
  * One account's live queries, shared by spec. Its own state is whether the data is stale: a
- * listener has failed, or the listener on `probeSpec` has lost the server.
+ * listener has failed, or the listener on `profileSpec` has lost the server.
  */
 export class LiveStore extends Observable {
   queriesByKey = new Map();
+  mirrorsByName = {};
   staleKeys = new Set();
 
-  constructor({ subscribeToData, mirror, probeSpec }) {
+  constructor({ subscribeToData, storage, profileSpec }) {
     super(false);
-    Object.assign(this, { subscribeToData, mirror, probeKey: JSON.stringify(probeSpec) });
+    Object.assign(this, { subscribeToData, storage, profileKey: JSON.stringify(profileSpec) });
   }
 
   getQuery(spec) {
@@ -23,14 +26,38 @@ export class LiveStore extends Observable {
     return this.queriesByKey.get(key);
   }
 
+  /** Mirrors evict separately, so that browsing players can't displace the profile or a table. */
+  getMirror(key, spec) {
+    const documentMirrorName = key === this.profileKey ? 'profile' : spec.collection;
+    const [name, maxEntries] = spec.id
+      ? [documentMirrorName, MAX_MIRRORED_DOCUMENTS]
+      : ['lists', MAX_MIRRORED_LISTS];
+    this.mirrorsByName[name] ??= createMirror(this.storage, name, maxEntries);
+    return this.mirrorsByName[name];
+  }
+
+  /** Every size of a paged list keeps one entry, its first page, up to date. */
+  getMirrorEntry(key, { limit, pageSize, ...spec }) {
+    const entry = this.getMirror(key, spec).getEntry(
+      spec.mirrorKey ?? JSON.stringify({ ...spec, limit: pageSize ?? limit }),
+    );
+    const isLaterPage = limit > pageSize;
+    return isLaterPage
+      ? {
+          ...entry,
+          read: async () => undefined,
+          write: (data) => entry.write(data.slice(0, pageSize)),
+        }
+      : entry;
+  }
+
   createQuery(key, spec) {
     const query = new LiveQuery({
       subscribeToServer: (onData, onError) => this.subscribeToData(spec, onData, onError),
-      mirror: this.mirror,
-      mirrorKey: spec.limit > MAX_MIRRORED_LIMIT ? null : (spec.mirrorKey ?? key),
-      // Any other listener may start from the cache while online, so only the probe's counts.
+      mirrorEntry: this.getMirrorEntry(key, spec),
+      // Any other listener may start from the cache while online, so only the profile's counts.
       onStatusChange: (status) =>
-        this.setStale(key, status === 'failed' || (status === 'cached' && key === this.probeKey)),
+        this.setStale(key, status === 'failed' || (status === 'cached' && key === this.profileKey)),
       onIdle: () => {
         query.disconnect();
         this.queriesByKey.delete(key);

@@ -1,10 +1,16 @@
 import { LIMITS } from '../../league/limits';
 import { assertRule } from '../../league/ruleViolation';
-import { isPermissionDenied } from '../errors';
 import { Observable } from './observable';
 
 const STORAGE_KEY = 'messageQueue';
 const RETRY_DELAY_MS = 5000;
+const PERMANENT_ERROR_CODES = [
+  'permission-denied',
+  'invalid-argument',
+  'not-found',
+  'failed-precondition',
+  'resource-exhausted',
+];
 
 export const listUnsent = (messages) => messages.filter((message) => message.status !== 'sent');
 
@@ -76,7 +82,7 @@ export class MessageQueue extends Observable {
       await this.sendMessage(message);
       await this.setStatus(message.clientId, 'sent');
     } catch (error) {
-      if (!isPermissionDenied(error)) throw error;
+      if (!PERMANENT_ERROR_CODES.includes(error.code)) throw error;
       await this.setStatus(message.clientId, 'failed');
     }
   }

@@ -10,6 +10,14 @@ export const selectPlayerTournaments = (userId) => ({
   ],
 });
 
+export const selectDivision = (divisionId) => ({ collection: 'divisions', id: divisionId });
+
+export const selectPlayerMemberships = (userId) => ({
+  collection: 'memberships',
+  where: [['userId', '==', userId]],
+  orderBy: [['joinedAt', 'desc']],
+});
+
 const selectInTournament = (collection, tournamentId, ...filters) => ({
   collection,
   where: [['tournamentId', '==', tournamentId], ...filters],
@@ -20,8 +28,8 @@ export const selectJoinCodes = (tournamentId) => selectInTournament('joinCodes',
 export const selectStandings = (tournamentId, seasonNumber) =>
   selectInTournament('standings', tournamentId, ['seasonNumber', '==', seasonNumber]);
 
-export const selectRemovedMembers = (tournamentId) =>
-  selectInTournament('memberships', tournamentId, ['departure', '==', 'removed']);
+export const selectFormerMembers = (tournamentId) =>
+  selectInTournament('memberships', tournamentId, ['active', '==', false]);
 
 export const selectMembersWithoutAvailability = (tournamentId) =>
   selectInTournament(

@@ -8,7 +8,9 @@ import { isPermissionDenied } from '../errors';
  */
 export async function commitOnline(db, addWrites, deniedMessage = 'That change isn’t allowed.') {
   try {
-    await runTransaction(db, async (transaction) => addWrites(transaction), { maxAttempts: 1 });
+    return await runTransaction(db, async (transaction) => addWrites(transaction), {
+      maxAttempts: 1,
+    });
   } catch (error) {
     throw isPermissionDenied(error)
       ? new RuleViolation(deniedMessage, { code: error.code })

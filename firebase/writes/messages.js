@@ -1,12 +1,18 @@
 import { doc, serverTimestamp } from 'firebase/firestore';
+import { getPartnerId } from '../../league/documentIds';
+import { callAction } from '../actions';
 import { isPermissionDenied } from '../errors';
 import { commitOnline } from './commitOnline';
 
+const checkExists = (db, reference) =>
+  commitOnline(db, async (transaction) => (await transaction.get(reference)).exists());
+
 /** Resolves once the message is stored, whether by this call or an earlier one. */
-export async function sendMessage({ db }, { conversationId, clientId, senderId, body }) {
+export async function sendMessage(client, { conversationId, clientId, senderId, body }) {
+  const { db } = client;
   const reference = doc(db, 'conversations', conversationId, 'messages', clientId);
-  try {
-    await commitOnline(db, (transaction) =>
+  const createMessage = () =>
+    commitOnline(db, (transaction) =>
       transaction.set(reference, {
         conversationId,
         clientId,
@@ -15,11 +21,16 @@ export async function sendMessage({ db }, { conversationId, clientId, senderId, 
         createdAt: serverTimestamp(),
       }),
     );
+  try {
+    await createMessage();
   } catch (error) {
     if (!isPermissionDenied(error)) throw error;
     // Messages are immutable, so the rules also deny a resend of one that arrived.
-    await commitOnline(db, async (transaction) => {
-      if (!(await transaction.get(reference)).exists()) throw error;
-    });
+    if (await checkExists(db, reference)) return;
+    // A direct conversation that was started offline doesn't exist yet.
+    const partnerId = getPartnerId(conversationId, senderId);
+    if (!partnerId) throw error;
+    await callAction(client, 'openConversation', { userId: partnerId });
+    await createMessage();
   }
 }

@@ -12,6 +12,7 @@ const COLLECTIONS_KEYED_BY_USER = [
   'availabilitySlots',
   'calendars',
   'followLists',
+  'joinLocks',
   'moderators',
   'notificationPrefs',
   'playerStats',

@@ -13,6 +13,7 @@ import { getImageUrl, replaceImage } from '../images/attachments.js';
 export async function loadProfile(reader, userId) {
   const user = await reader.getDocument('users', userId);
   assertRule(user, 'Choose a gamer tag first.');
+  assertPermitted(!user.isSuspended, 'This account is suspended. Contact support.');
   return user;
 }
 

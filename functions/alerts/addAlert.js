@@ -8,8 +8,8 @@ export const getAlertId = ({ kind, eventKey, userId }) => `${kind}_${eventKey}_$
 
 /**
  * Stores an inbox entry and enqueues its push. `eventKey` identifies the cause, `subject` is what
- * a tap opens, and no push is sent after `staleAt`. `mentionedIds` lists the players named in the
- * text, so that account deletion can find it.
+ * a tap opens. No push is sent after `staleAt`, or once the fixture has left `kickOffAt`.
+ * `mentionedIds` lists the players named in the text, so that account deletion can find it.
  */
 export function addAlert(transaction, alert) {
   const { now } = transaction;
@@ -31,6 +31,7 @@ export function addAlert(transaction, alert) {
     body,
     subject,
     mentionedIds: union(mentionedIds, [userId]),
+    kickOffAt: alert.kickOffAt ?? null,
     isRead: false,
     attemptCount: 0,
     nextAttemptAt: now,

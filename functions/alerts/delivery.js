@@ -1,6 +1,5 @@
 import { logger } from 'firebase-functions/logger';
 import { isPushEnabled } from '../../league/notificationPrefs.js';
-import { isReminderValid } from '../../league/scheduling/reminders.js';
 import { MINUTE_MS } from '../../league/time.js';
 
 /** Shorter than the scheduled run's interval, so that a crashed delivery is retried promptly. */
@@ -20,12 +19,12 @@ function leaseAlert(store, alertId) {
 }
 
 async function shouldSendPush({ store, clock }, alert) {
-  if (clock.getNow() >= alert.staleAt) return false;
+  if (alert.isRead || clock.getNow() >= alert.staleAt) return false;
   if (!isPushEnabled(await store.getDocument('notificationPrefs', alert.userId), alert.kind))
     return false;
-  if (alert.kind !== 'reminder') return true;
+  if (alert.kickOffAt === null) return true;
   const fixture = await store.getDocument('fixtures', alert.subject.fixtureId);
-  return isReminderValid(fixture, alert.staleAt, clock.getNow());
+  return fixture.status === 'scheduled' && fixture.scheduledAt === alert.kickOffAt;
 }
 
 export async function deliverAlert(backend, alertId) {

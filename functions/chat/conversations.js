@@ -22,12 +22,18 @@ export async function loadReadableMessage(store, userId, { conversationId, messa
 }
 
 /** Leaves a tombstone, so that a resend of the same clientId can't restore the text. */
-export async function eraseMessage(store, { conversationId, messageId }) {
+export async function eraseMessage(store, { conversationId, messageId }, senderId) {
   await store.updateIfExists(getMessagesPath(conversationId), messageId, {
     body: '',
     isDeleted: true,
   });
   await refreshSummary(store, conversationId);
+  const conversation = await store.getDocument('conversations', conversationId);
+  if (conversation?.kind === 'direct')
+    await store.deleteDocument(
+      'alerts',
+      getMessageAlertId(conversation, { id: messageId, senderId }),
+    );
 }
 
 async function openConversation({ backend: { store }, user, input }) {
@@ -47,7 +53,7 @@ async function openConversation({ backend: { store }, user, input }) {
       tournamentId: null,
       memberIds: [user.id, input.userId].sort(),
       lastMessage: null,
-      readMarkers: {},
+      memberStates: {},
       revision: 0,
     });
   });
@@ -71,7 +77,7 @@ async function deleteMessage({ backend: { store }, user, input }) {
     (conversation.kind === 'tournament' &&
       isAdmin(await loadTournament(store, conversation.id), user.id));
   assertPermitted(isPermitted, 'You can only delete your own messages.');
-  await eraseMessage(store, input);
+  await eraseMessage(store, input, message.senderId);
 }
 
 export async function handleMessageCreate({ store }, message) {

@@ -8,6 +8,7 @@ import {
 } from '../../league/schemas/chat.js';
 import { addAlert } from '../alerts/addAlert.js';
 import { deleteImage } from '../images/attachments.js';
+import { deriveId } from '../store/deriveId.js';
 import { selectModerators } from '../store/queries.js';
 import { eraseMessage, loadPlayer, loadReadableMessage } from './conversations.js';
 
@@ -15,21 +16,19 @@ import { eraseMessage, loadPlayer, loadReadableMessage } from './conversations.j
  * A report on a tournament's chat goes to its admins, unless it is about one of them. Every other
  * report goes to the operator's moderators and has a null `tournamentId`.
  */
-async function fileReport({ backend: { store }, user, input }, { tournament, ...content }) {
+async function createAbuseReport({ backend: { store }, user, input }, { tournament, ...content }) {
   assertRule(content.subjectId !== user.id, 'You can’t report yourself.');
   const isForAdmins = tournament && !isAdmin(tournament, content.subjectId);
   const tournamentId = isForAdmins ? tournament.id : null;
   const reviewerIds = isForAdmins ? tournament.adminIds : await store.findIds(selectModerators());
-  const id = [user.id, content.subjectId, content.conversationId, content.messageId]
-    .filter(Boolean)
-    .join('_');
+  const id = deriveId(user.id, content.subjectId, content.conversationId, content.messageId);
   await store.runOptimisticTransaction(async (transaction) => {
     if (await transaction.getDocument('abuseReports', id)) return;
     transaction.saveDocument('abuseReports', {
       ...content,
       id,
       tournamentId,
-      reporterId: user.id,
+
       reason: input.reason,
       createdAt: transaction.now,
     });
@@ -53,7 +52,7 @@ async function reportMessage(request) {
     request.user.id,
     request.input,
   );
-  await fileReport(request, {
+  await createAbuseReport(request, {
     tournament:
       conversation.tournamentId &&
       (await store.getDocument('tournaments', conversation.tournamentId)),
@@ -66,7 +65,7 @@ async function reportMessage(request) {
 
 async function reportProfile(request) {
   const subject = await loadPlayer(request.backend.store, request.input.userId);
-  await fileReport(request, {
+  await createAbuseReport(request, {
     subjectId: subject.id,
     conversationId: null,
     messageId: null,
@@ -88,15 +87,12 @@ async function clearProfileContent(transaction, userId) {
   });
 }
 
-async function resolveAbuseReport({
-  backend: { store, auth },
-  user,
-  input: { reportId, outcome },
-}) {
+async function resolveAbuseReport({ backend: { store }, user, input: { reportId, outcome } }) {
   const report = requireFound(
     await store.getDocument('abuseReports', reportId),
     'This report has already been handled.',
   );
+  assertPermitted(report.subjectId !== user.id, 'Someone else must review a report about you.');
   if (!(await store.getDocument('moderators', user.id))) {
     const tournament =
       report.tournamentId && (await store.getDocument('tournaments', report.tournamentId));
@@ -104,13 +100,14 @@ async function resolveAbuseReport({
     assertPermitted(outcome !== 'suspend', 'Only a Matchnight moderator can suspend an account.');
   }
   if (outcome !== 'dismiss') {
-    if (report.messageId) await eraseMessage(store, report);
+    if (report.messageId) await eraseMessage(store, report, report.subjectId);
     else
       await store.runTransaction((transaction) =>
         clearProfileContent(transaction, report.subjectId),
       );
   }
-  if (outcome === 'suspend') await auth.updateUser(report.subjectId, { disabled: true });
+  if (outcome === 'suspend')
+    await store.updateIfExists('users', report.subjectId, { isSuspended: true });
   await store.deleteDocument('abuseReports', reportId);
 }
 

@@ -1,5 +1,6 @@
 import union from 'lodash/union.js';
 import without from 'lodash/without.js';
+import { LIMITS } from '../../league/limits.js';
 
 /** Maintains followLists/{followerId}: one read for Home, and the size that the rules limit. */
 export function handleFollowWrite({ store }, { id, before, after }) {
@@ -14,6 +15,8 @@ export function handleFollowWrite({ store }, { id, before, after }) {
     const followeeIds = follow
       ? union(list?.followeeIds, [followeeId])
       : without(list?.followeeIds, followeeId);
-    transaction.saveDocument('followLists', { id: followerId, followeeIds });
+    // The rules see this list only after its trigger, so a burst can pass them.
+    if (followeeIds.length > LIMITS.followsPerPlayer) transaction.deleteDocument('follows', id);
+    else transaction.saveDocument('followLists', { id: followerId, followeeIds });
   });
 }

@@ -1,12 +1,17 @@
 import { logger } from 'firebase-functions/logger';
 import chunk from 'lodash/chunk.js';
+import sortBy from 'lodash/sortBy.js';
+import { groupRelatedFixtures } from '../../league/scheduling/fixtureGroups.js';
 import { DAY_MS } from '../../league/time.js';
 import * as queries from '../store/queries.js';
 import { runIsolated } from './runIsolated.js';
 import { TASK_HANDLERS } from './tasks.js';
 
-export const DUE_BATCH_SIZE = 200;
+const DEFAULT_BATCH_SIZE = 200;
 const MAX_DUE_PER_QUERY = 100_000;
+
+/** Fits the largest tournament, and keeps a job under the 512 KB that a trigger can carry. */
+const MAX_GROUP_SIZE = 2000;
 
 // In execution order: reminders are the most time-critical, and later entries pick up the jobs
 // and alerts that earlier ones create. An idle run costs one read per entry.
@@ -16,36 +21,57 @@ const DUE_QUERIES_BY_TASK_TYPE = {
   completeSeasonSetups: queries.selectDueSeasonSetups,
   autoConfirmFixtures: queries.selectUnansweredReports,
   expireProposals: queries.selectExpiredProposals,
-  scheduleFixtures: queries.selectFixturesInRange,
+  scheduleFixtures: queries.selectFixturesDueForPlanning,
   runStoredJobs: queries.selectDueJobs,
   deliverAlerts: queries.selectDueAlerts,
   deleteImages: queries.selectExpiredImages,
 };
 
+/** Batches of about `batchSize`. Related fixtures stay together, which preserves their round order. */
+function packFixtures(fixtures, batchSize) {
+  const groups = groupRelatedFixtures(fixtures, ({ tournamentId, playerIds }) => [
+    tournamentId,
+    ...playerIds,
+  ]);
+  const batches = [];
+  for (const group of groups.flatMap((related) =>
+    chunk(sortBy(related, 'round'), MAX_GROUP_SIZE),
+  )) {
+    if (batches.at(-1)?.length < batchSize) batches.at(-1).push(...group);
+    else batches.push(group);
+  }
+  return batches;
+}
+
+async function loadBatches(store, dueQuery, batchSize) {
+  const querySpec = { ...dueQuery, limit: MAX_DUE_PER_QUERY };
+  const selectsFixtureSummaries = querySpec.fields !== undefined;
+  return selectsFixtureSummaries
+    ? packFixtures(await store.findDocuments(querySpec), batchSize)
+    : chunk(await store.findIds(querySpec), batchSize);
+}
+
 /** Runs a batch in its own function invocation. It needs no `dueAt`: its documents stay due. */
-function delegateBatch({ store, clock }, taskType, ids) {
+function delegateBatch({ store, clock }, taskType, batch) {
   return store.mergeFields('jobs', store.generateId('jobs'), {
-    tasks: { [taskType]: ids },
+    tasks: { [taskType]: batch },
     expiresAt: clock.getNow() + DAY_MS,
   });
 }
 
-async function processDueDocuments(backend, taskType, selectDue) {
-  const dueIds = await backend.store.findIds({
-    ...selectDue(backend.clock.getNow()),
-    limit: MAX_DUE_PER_QUERY,
-  });
-  const [ownBatch, ...otherBatches] = chunk(dueIds, DUE_BATCH_SIZE);
-  await runIsolated(otherBatches, (ids) => delegateBatch(backend, taskType, ids));
+async function processDueDocuments(backend, taskType, batchSize) {
+  const dueQuery = DUE_QUERIES_BY_TASK_TYPE[taskType](backend.clock.getNow());
+  const [ownBatch, ...otherBatches] = await loadBatches(backend.store, dueQuery, batchSize);
+  await runIsolated(otherBatches, (batch) => delegateBatch(backend, taskType, batch));
   if (ownBatch) await TASK_HANDLERS[taskType](backend, ownBatch);
 }
 
 /** The 5-minute run. Whatever fails or is cut off by a timeout stays due for the next one. */
-export async function runDueWork(backend) {
+export async function runDueWork(backend, { batchSize = DEFAULT_BATCH_SIZE } = {}) {
   const errors = [];
-  for (const [taskType, selectDue] of Object.entries(DUE_QUERIES_BY_TASK_TYPE)) {
+  for (const taskType of Object.keys(DUE_QUERIES_BY_TASK_TYPE)) {
     try {
-      await processDueDocuments(backend, taskType, selectDue);
+      await processDueDocuments(backend, taskType, batchSize);
     } catch (error) {
       logger.error(`Due work failed for taskType=${taskType}`, error);
       errors.push(error);

@@ -2,7 +2,7 @@ import orderBy from 'lodash/orderBy.js';
 import { LIMITS } from '../../league/limits.js';
 import { selectPlayerDevices, selectTokenRegistrations } from '../store/queries.js';
 
-async function keepNewestDevices(store, querySpec, keptCount) {
+async function pruneDeviceTokens(store, querySpec, keptCount) {
   const devices = orderBy(await store.findDocuments(querySpec), 'updatedAt', 'desc');
   await Promise.all(
     devices.slice(keptCount).map((device) => store.deleteDocument('deviceTokens', device.id)),
@@ -12,6 +12,6 @@ async function keepNewestDevices(store, querySpec, keptCount) {
 /** A token belongs to the account that registered it last, and an account keeps its newest devices. */
 export async function handleDeviceTokenWrite({ store }, { after: device }) {
   if (!device) return;
-  await keepNewestDevices(store, selectTokenRegistrations(device.token), 1);
-  await keepNewestDevices(store, selectPlayerDevices(device.userId), LIMITS.devicesPerPlayer);
+  await pruneDeviceTokens(store, selectTokenRegistrations(device.token), 1);
+  await pruneDeviceTokens(store, selectPlayerDevices(device.userId), LIMITS.devicesPerPlayer);
 }

@@ -1,3 +1,4 @@
+import { logger } from 'firebase-functions/logger';
 import { runIsolated } from '../jobs/runIsolated.js';
 import { selectPlayerDevices, selectPushReceipts } from '../store/queries.js';
 
@@ -8,7 +9,9 @@ import { selectPlayerDevices, selectPushReceipts } from '../store/queries.js';
 export function createPushService({ store, channels }) {
   async function deliverToDevice(device, message) {
     const outcome = await channels[device.platform]?.sendToDevice(device.token, message);
-    if (outcome === 'unregistered') await store.deleteDocument('deviceTokens', device.id);
+    if (outcome !== 'unregistered') return;
+    logger.info(`Dropped device token: platform=${device.platform}, userId=${device.userId}`);
+    await store.deleteDocument('deviceTokens', device.id);
   }
 
   return {

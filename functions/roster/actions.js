@@ -1,5 +1,5 @@
 import { getMembershipId, listDivisionIds } from '../../league/documentIds.js';
-import { getRemovalRefusal, isOwner } from '../../league/roles.js';
+import { getRemovalRefusal, isAdmin, isOwner } from '../../league/roles.js';
 import { getAllocation, listMoves, spreadEvenly } from '../../league/roster.js';
 import { assertPermitted, assertRule, requireFound } from '../../league/ruleViolation.js';
 import * as schemas from '../../league/schemas/tournaments.js';
@@ -24,9 +24,11 @@ async function setRole(transaction, tournament, { input }) {
     'Hand over the tournament to stop being its owner.',
   );
   await assignRole(transaction, tournament, input.userId, input.role);
+  if (input.role === 'admin' && !isAdmin(tournament, input.userId))
+    addTournamentAlert(transaction, tournament, input.userId, 'You’re now an admin.');
 }
 
-async function handOverTournament(transaction, tournament, { input }) {
+async function handleTransferOwnership(transaction, tournament, { input }) {
   assertRule(!isOwner(tournament, input.userId), 'You already own this tournament.');
   await transferOwnership(transaction, tournament, input.userId);
   addTournamentAlert(transaction, tournament, input.userId, 'You’re now the owner.');
@@ -79,7 +81,10 @@ async function removeMember(transaction, tournament, { user, input }) {
     'memberships',
     getMembershipId(tournament.id, input.userId),
   );
-  if (membership?.departure === 'removed') return;
+  if (membership && !membership.active) {
+    transaction.saveDocument('memberships', { ...membership, departure: 'removed' });
+    return;
+  }
   await endMembership(transaction, tournament, input.userId, 'removed');
   addTournamentAlert(
     transaction,
@@ -109,7 +114,7 @@ export const memberActions = {
   setRole: { schema: schemas.setRoleSchema, execute: requireRole('owner', setRole) },
   transferOwnership: {
     schema: schemas.memberSchema,
-    execute: requireRole('owner', handOverTournament, ANY_STATUS),
+    execute: requireRole('owner', handleTransferOwnership, ANY_STATUS),
   },
   moveMember: {
     schema: schemas.moveMemberSchema,

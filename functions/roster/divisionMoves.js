@@ -1,7 +1,9 @@
 import { getDivisionId, getMembershipId } from '../../league/documentIds.js';
-import { applyDeparture } from '../../league/fixtures/rosterChanges.js';
+import { applyDeparture, applyReturn } from '../../league/fixtures/rosterChanges.js';
 import { pairLateEntrant } from '../../league/pairing.js';
 import { listActiveIds } from '../../league/standings.js';
+import { addTournamentAlert } from '../alerts/addAlert.js';
+import { addCancellationAlerts } from '../fixtures/fixtureAlerts.js';
 import { saveFixtureChanges, saveNewFixtures } from '../fixtures/saveFixtures.js';
 import { updateTable } from '../standings/tables.js';
 import { selectDivisionFixtures, selectMemberFixtures } from '../store/queries.js';
@@ -26,6 +28,14 @@ export async function exitDivision(transaction, tournament, membership) {
     after: applyDeparture(before, transaction.now),
   }));
   await saveFixtureChanges(transaction, changes);
+  await addCancellationAlerts(
+    transaction,
+    fixtures.filter((fixture) => fixture.status === 'scheduled'),
+    membership.userId,
+  );
+  // During a season's setup, this player's other leagues may still await a freed time.
+  if (tournament.seasonSetupDueAt !== null)
+    transaction.enqueueTask('schedulePlayers', [membership.userId]);
 }
 
 export async function enterDivision(transaction, tournament, membership) {
@@ -39,18 +49,20 @@ export async function enterDivision(transaction, tournament, membership) {
   const fixtures = await transaction.findDocuments(
     selectDivisionFixtures(divisionId, tournament.seasonNumber),
   );
-  const existingPairings = fixtures.filter(
-    (fixture) => !(fixture.status === 'void' && fixture.hasDepartedPlayer),
+  const returned = fixtures.filter(
+    (fixture) =>
+      fixture.hasDepartedPlayer &&
+      fixture.playerIds.every((playerId) => activeIds.includes(playerId)),
   );
-  for (const fixture of existingPairings) {
-    const hasDepartedPlayer = !fixture.playerIds.every((playerId) => activeIds.includes(playerId));
-    transaction.saveDocument('fixtures', { ...fixture, hasDepartedPlayer });
-  }
+  await saveFixtureChanges(
+    transaction,
+    returned.map((before) => ({ before, after: applyReturn(before, transaction.now) })),
+  );
   const pairings = pairLateEntrant({
     playerId: userId,
     opponentIds: activeIds.filter((playerId) => playerId !== userId),
     legs: tournament.legs,
-    existingPairings,
+    existingPairings: fixtures,
   });
   saveNewFixtures(transaction, tournament, table, pairings);
   transaction.enqueueTask('schedulePlayers', [userId]);
@@ -66,5 +78,13 @@ export async function applyMoves(transaction, tournament, moves) {
   for (const [index, membership] of memberships.entries()) {
     const moved = { ...membership, divisionId: getDivisionId(tournament.id, moves[index].toTier) };
     await enterDivision(transaction, tournament, transaction.saveDocument('memberships', moved));
+    if (tournament.status !== 'active') continue;
+    const { name } = await transaction.getDocument('divisions', moved.divisionId);
+    addTournamentAlert(
+      transaction,
+      tournament,
+      moved.userId,
+      `An admin moved you to ${name}. New matches replace your unplayed ones.`,
+    );
   }
 }

@@ -13,13 +13,20 @@ import { loadTournament } from '../tournaments/access.js';
 import { enterDivision } from './divisionMoves.js';
 import { saveMembership } from './memberships.js';
 
+/** Writing the lock document serializes one account's joins, so that none passes the limit. */
+async function countTournamentsUnderLock(transaction, store, userId) {
+  const lock = await transaction.getDocument('joinLocks', userId);
+  transaction.saveDocument('joinLocks', { id: userId, revision: (lock?.revision ?? 0) + 1 });
+  return store.countDocuments(selectUnfinishedTournaments(userId));
+}
+
 /** Adds the caller to the lowest division with capacity. */
 export async function addMember(transaction, tournament, { backend, user }) {
   const [tables, { gamerTag }, availability, tournamentCount] = await Promise.all([
     loadTables(transaction, tournament),
     loadProfile(transaction, user.id),
     transaction.getDocument('availabilitySlots', user.id),
-    backend.store.countDocuments(selectUnfinishedTournaments(user.id)),
+    countTournamentsUnderLock(transaction, backend.store, user.id),
   ]);
   const divisionIndex = findOpenDivisionIndex(getAllocation(tables), tournament.divisionCapacity);
   assertRule(divisionIndex >= 0, 'Can’t join: tournament full.', { field: 'code' });
@@ -56,6 +63,7 @@ async function joinTournament(transaction, request) {
   assertRule(!membership?.active, `You’re already a member of ${tournament.name}.`, {
     code: 'already-exists',
     field: 'code',
+    tournamentId: tournament.id,
   });
   assertRule(
     membership?.departure !== 'removed',

@@ -30,6 +30,7 @@ export function saveMembership(transaction, tournament, membership) {
 
 export async function assignRole(transaction, tournament, userId, role) {
   const membership = await loadActiveMembership(transaction, tournament, userId);
+  if (role !== 'player') transaction.enqueueTask('escalateAbuseReports', [tournament.id]);
   return saveMembership(transaction, tournament, { ...membership, role });
 }
 

@@ -1,17 +1,19 @@
 import chunk from 'lodash/chunk.js';
+import countBy from 'lodash/countBy.js';
+import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { appendHistory, markScheduled } from '../../league/fixtures/stateChanges.js';
+import { MAX_FILTER_VALUES } from '../../league/limits.js';
 import { groupRelatedFixtures } from '../../league/scheduling/fixtureGroups.js';
 import { planFixtures } from '../../league/scheduling/planner.js';
 import { saveFixtureChanges } from '../fixtures/saveFixtures.js';
 import { runIsolated } from '../jobs/runIsolated.js';
 import { selectUnscheduledFixtures } from '../store/queries.js';
+import { addBlockedAlert } from './blockedAlerts.js';
+import { addBookingAlerts } from './bookingAlerts.js';
 import { loadPlanningInput } from './planningInput.js';
-import { addBlockedAlerts, addBookingAlerts } from './schedulerAlerts.js';
 
-/** Firestore's limit for the values of an array-contains-any filter. */
-const MAX_FILTER_VALUES = 30;
 const MAX_FIXTURES_PER_TRANSACTION = 800;
 
 function applyDecision(
@@ -47,11 +49,28 @@ async function bookFixtures(transaction, fixtureIds) {
     booked.map(({ after }) => after),
     input.playersById,
   );
-  await addBlockedAlerts(
-    transaction,
-    newlyBlocked.map(({ after }) => after),
-    input.tournamentsById,
-  );
+  for (const [tournamentId, count] of Object.entries(countBy(newlyBlocked, 'after.tournamentId'))) {
+    await addBlockedAlert(transaction, input.tournamentsById[tournamentId], count);
+  }
+}
+
+/** A failed batch is retried per tournament, so that one corrupt league can't stop another. */
+async function bookBatch(store, fixtures) {
+  try {
+    await store.runTransaction((transaction) =>
+      bookFixtures(
+        transaction,
+        fixtures.map((fixture) => fixture.id),
+      ),
+    );
+  } catch (error) {
+    const batches = Object.values(groupBy(fixtures, 'tournamentId'));
+    if (batches.length === 1)
+      throw new Error(
+        `Booking failed for tournamentId=${fixtures[0].tournamentId}: ${error.stack}`,
+      );
+    await runIsolated(batches, (batch) => bookBatch(store, batch), 1);
+  }
 }
 
 /** Fixtures that share players stay in one batch, which preserves their order and merges their alerts. */
@@ -61,20 +80,18 @@ function splitIntoBatches(fixtures) {
   );
 }
 
-/** Groups share no document, so they run concurrently. Batches within a group run in series. */
-function bookInGroups({ store }, fixtures) {
+/**
+ * `fixtures` need only `{ id, tournamentId, playerIds, round }`. Groups share no document, so they
+ * run concurrently; batches within a group run in series.
+ */
+export function scheduleFixtures({ store }, fixtures) {
   const groups = groupRelatedFixtures(fixtures, (fixture) => [
     fixture.tournamentId,
     ...fixture.playerIds,
   ]);
-  const bookBatch = (batch) =>
-    store.runTransaction((transaction) =>
-      bookFixtures(
-        transaction,
-        batch.map((fixture) => fixture.id),
-      ),
-    );
-  return runIsolated(groups, (group) => runIsolated(splitIntoBatches(group), bookBatch, 1));
+  return runIsolated(groups, (group) =>
+    runIsolated(splitIntoBatches(group), (batch) => bookBatch(store, batch), 1),
+  );
 }
 
 export async function schedulePlayers(backend, userIds) {
@@ -83,9 +100,5 @@ export async function schedulePlayers(backend, userIds) {
       backend.store.findDocuments(selectUnscheduledFixtures(ids)),
     ),
   );
-  await bookInGroups(backend, uniqBy(fixtureLists.flat(), 'id'));
-}
-
-export async function scheduleFixtures(backend, fixtureIds) {
-  await bookInGroups(backend, await backend.store.getDocuments('fixtures', fixtureIds));
+  await scheduleFixtures(backend, uniqBy(fixtureLists.flat(), 'id'));
 }

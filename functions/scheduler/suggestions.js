@@ -3,8 +3,9 @@ import { suggestSlots } from '../../league/scheduling/slotHints.js';
 import { suggestKickOffs } from '../../league/scheduling/suggestions.js';
 import { emptySchema } from '../../league/schemas/accounts.js';
 import { fixtureIdSchema } from '../../league/schemas/fixtures.js';
+import { MINUTE_MS } from '../../league/time.js';
 import { loadFixture } from '../fixtures/applyTransition.js';
-import { selectUnscheduledFixtures } from '../store/queries.js';
+import { selectOpenProposals, selectUnscheduledFixtures } from '../store/queries.js';
 import { loadPlanningInput } from './planningInput.js';
 
 async function suggestTimes({ backend: { store, clock }, user, input }) {
@@ -22,14 +23,24 @@ async function suggestTimes({ backend: { store, clock }, user, input }) {
     now,
   };
   assertFixtureAction('proposeTime', context);
-  const suggestions = suggestKickOffs(context).map(({ kickOffAt, ...extensions }) => ({
-    kickOff: new Date(kickOffAt).toISOString(),
-    ...extensions,
+  const proposedBookings = (
+    await store.findDocuments(selectOpenProposals(fixture.playerIds, now))
+  ).map(({ id, playerIds, proposal }) => ({
+    fixtureId: id,
+    playerIds,
+    startAt: proposal.kickOffAt,
+    endAt: proposal.kickOffAt + context.tournament.matchMinutes * MINUTE_MS,
   }));
+  const suggestions = suggestKickOffs({ ...context, proposedBookings }).map(
+    ({ kickOffAt, ...details }) => ({
+      kickOff: new Date(kickOffAt).toISOString(),
+      ...details,
+    }),
+  );
   return { suggestions };
 }
 
-async function suggestAvailability({ backend: { store, clock }, user }) {
+async function handleSuggestSlots({ backend: { store, clock }, user }) {
   const fixtures = await store.findDocuments(selectUnscheduledFixtures([user.id]));
   const input = await loadPlanningInput(store, fixtures, clock.getNow());
   if (input.fixtures.length === 0) return { slots: [], unlockedCount: 0 };
@@ -38,5 +49,5 @@ async function suggestAvailability({ backend: { store, clock }, user }) {
 
 export const suggestionActions = {
   suggestTimes: { schema: fixtureIdSchema, rateLimit: 'planning', execute: suggestTimes },
-  suggestSlots: { schema: emptySchema, rateLimit: 'planning', execute: suggestAvailability },
+  suggestSlots: { schema: emptySchema, rateLimit: 'planning', execute: handleSuggestSlots },
 };

@@ -8,6 +8,7 @@ import {
 import { planNextSeason } from '../../league/seasons.js';
 import { formatCount } from '../../league/text.js';
 import { resolveDeadline } from '../../league/time.js';
+import { addTournamentAlert } from '../alerts/addAlert.js';
 import { loadTables } from '../standings/tables.js';
 import { selectUnresolvedFixtures } from '../store/queries.js';
 import { requireRole } from '../tournaments/access.js';
@@ -60,6 +61,13 @@ async function endTournament(transaction, tournament) {
   if (tournament.status === 'finished') return;
   await assertSeasonClosable(transaction, tournament);
   await finishTournament(transaction, tournament);
+  for (const userId of tournament.memberIds)
+    addTournamentAlert(
+      transaction,
+      tournament,
+      userId,
+      'The tournament has ended. Unplayed matches are void.',
+    );
 }
 
 /** Completes an interrupted setup first, so that a tournament has at most one pending. */

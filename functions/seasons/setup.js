@@ -14,7 +14,7 @@ async function voidClosedFixtures(transaction, tournamentId, fixtureIds) {
   const changes = fixtures
     .filter((fixture) => fixture.status !== 'void' && !isInOpenSeason(fixture, tournament))
     .map((before) => ({ before, after: applySeasonClose(before, transaction.now) }));
-  await saveFixtureChanges(transaction, changes, { defersScheduling: true });
+  await saveFixtureChanges(transaction, changes, { deferredPlayerIds: tournament.memberIds });
 }
 
 async function pairDivision(transaction, tournamentId, divisionId) {

@@ -2,6 +2,8 @@ import { listDivisionIds } from '../../league/documentIds.js';
 import { LIMITS } from '../../league/limits.js';
 import { assertRule } from '../../league/ruleViolation.js';
 import { adjustPointsSchema, removeAdjustmentSchema } from '../../league/schemas/tournaments.js';
+import { formatSignedNumber } from '../../league/text.js';
+import { addTournamentAlert } from '../alerts/addAlert.js';
 import { loadActiveMembership } from '../roster/memberships.js';
 import { requireRole } from '../tournaments/access.js';
 import { updateTable } from './tables.js';
@@ -16,6 +18,12 @@ async function adjustPoints(transaction, tournament, { user, input }) {
       adjustments.length < LIMITS.adjustmentsPerTable,
       `A table can have at most ${LIMITS.adjustmentsPerTable} adjustments.`,
       { code: 'resource-exhausted' },
+    );
+    addTournamentAlert(
+      transaction,
+      tournament,
+      userId,
+      `An admin adjusted your points by ${formatSignedNumber(points)}: ${reason}`,
     );
     return {
       adjustments: [

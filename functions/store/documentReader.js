@@ -19,10 +19,11 @@ export class DocumentReader {
     return this.db.collection(collection).doc().id;
   }
 
-  buildQuery({ collection, where = [], orderBy = [], limit }) {
+  buildQuery({ collection, where = [], orderBy = [], limit, fields }) {
     let query = this.db.collection(collection);
     for (const filter of where) query = query.where(...encodeFilter(filter));
     for (const order of orderBy) query = query.orderBy(...order);
+    if (fields) query = query.select(...fields);
     return limit ? query.limit(limit) : query;
   }
 

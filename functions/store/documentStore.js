@@ -4,7 +4,9 @@ import { encodeInstants } from '../../league/instants.js';
 import { DocumentReader } from './documentReader.js';
 import { Transaction } from './transaction.js';
 
-const MAX_TRANSACTION_ATTEMPTS = 12;
+// The SDK's backoff over 8 attempts stays within a callable's 70-second timeout.
+const MAX_TRANSACTION_ATTEMPTS = 8;
+const MAX_OPTIMISTIC_ATTEMPTS = 20;
 const WRITE_CONFLICT_CODES = [
   GrpcStatus.FAILED_PRECONDITION,
   GrpcStatus.ALREADY_EXISTS,
@@ -45,15 +47,14 @@ export class DocumentStore extends DocumentReader {
       await batch.commit();
       return result;
     } catch (error) {
-      if (!WRITE_CONFLICT_CODES.includes(error.code) || attemptNumber === MAX_TRANSACTION_ATTEMPTS)
+      if (!WRITE_CONFLICT_CODES.includes(error.code) || attemptNumber === MAX_OPTIMISTIC_ATTEMPTS)
         throw error;
       return this.runOptimisticTransaction(operation, attemptNumber + 1);
     }
   }
 
   async findIds(querySpec) {
-    const { docs } = await this.buildQuery(querySpec).select().get();
-    return docs.map((snapshot) => snapshot.id);
+    return (await this.findDocuments({ ...querySpec, fields: [] })).map((document) => document.id);
   }
 
   async countDocuments(querySpec) {

@@ -6,10 +6,16 @@ import {
 
 // Every server query, as data. A test checks each export against firestore.indexes.json.
 
-const select = (collection, ...where) => ({ collection, where });
+/** What is needed to group fixtures into transactions, which then read them in full. */
+const FIXTURE_SUMMARY_FIELDS = ['tournamentId', 'playerIds', 'round'];
+
+const createQuerySpec = (collection, ...where) => ({ collection, where });
 
 function selectDue(collection, field, now, ...filters) {
-  return { ...select(collection, ...filters, [field, '<=', now]), orderBy: [[field, 'asc']] };
+  return {
+    ...createQuerySpec(collection, ...filters, [field, '<=', now]),
+    orderBy: [[field, 'asc']],
+  };
 }
 
 export const selectDueJobs = (now) => selectDue('jobs', 'dueAt', now);
@@ -18,23 +24,38 @@ export const selectDueDeletions = (now) => selectDue('accountDeletions', 'dueAt'
 export const selectDueSeasonSetups = (now) => selectDue('tournaments', 'seasonSetupDueAt', now);
 export const selectDueReminders = (now) =>
   selectDue('fixtures', 'nextReminderAt', now, ['status', '==', 'scheduled']);
-export const selectFixturesInRange = (now) => selectDue('fixtures', 'nextPlanAt', now);
+export const selectFixturesDueForPlanning = (now) => ({
+  ...selectDue('fixtures', 'nextPlanAt', now),
+  fields: FIXTURE_SUMMARY_FIELDS,
+});
 export const selectExpiredProposals = (now) => selectDue('fixtures', 'proposal.expiresAt', now);
 export const selectExpiredImages = (now) => selectDue('images', 'expiresAt', now);
-export const selectUnansweredReports = (now) =>
-  selectDue('fixtures', 'reportedAt', now - AUTO_CONFIRM_DELAY_MS, ['status', '==', 'reported']);
+export const selectUnansweredReports = (now) => ({
+  ...selectDue('fixtures', 'reportedAt', now - AUTO_CONFIRM_DELAY_MS, ['status', '==', 'reported']),
+  fields: FIXTURE_SUMMARY_FIELDS,
+});
 
-export const selectUnscheduledFixtures = (userIds) =>
-  select('fixtures', ['playerIds', 'array-contains-any', userIds], ['status', '==', 'unscheduled']);
+export const selectUnscheduledFixtures = (userIds) => ({
+  ...createQuerySpec(
+    'fixtures',
+    ['playerIds', 'array-contains-any', userIds],
+    ['status', '==', 'unscheduled'],
+  ),
+  fields: FIXTURE_SUMMARY_FIELDS,
+});
 
 export const selectScheduledFixtures = (userId) =>
-  select('fixtures', ['playerIds', 'array-contains', userId], ['status', '==', 'scheduled']);
+  createQuerySpec(
+    'fixtures',
+    ['playerIds', 'array-contains', userId],
+    ['status', '==', 'scheduled'],
+  );
 
 export const selectPlayerFixtures = (userId) =>
-  select('fixtures', ['playerIds', 'array-contains', userId]);
+  createQuerySpec('fixtures', ['playerIds', 'array-contains', userId]);
 
 const selectInDivision = (divisionId, seasonNumber, ...filters) =>
-  select(
+  createQuerySpec(
     'fixtures',
     ['divisionId', '==', divisionId],
     ['seasonNumber', '==', seasonNumber],
@@ -55,7 +76,7 @@ export const selectOpenFixtures = (divisionId, seasonNumber) =>
   ]);
 
 const selectInSeason = (tournamentId, seasonNumber, ...filters) =>
-  select(
+  createQuerySpec(
     'fixtures',
     ['tournamentId', '==', tournamentId],
     ['seasonNumber', '==', seasonNumber],
@@ -68,21 +89,36 @@ export const selectSeasonFixtures = (tournamentId, seasonNumber) =>
 export const selectUnresolvedFixtures = (tournamentId, seasonNumber) =>
   selectInSeason(tournamentId, seasonNumber, ['status', 'in', UNRESOLVED_STATUSES]);
 
+export const selectBlockedFixtures = (tournamentId, seasonNumber) => ({
+  ...selectInSeason(tournamentId, seasonNumber, ['blockedReason', '>', '']),
+  orderBy: [['blockedReason', 'desc']],
+});
+
+export const selectOpenProposals = (userIds, now) => ({
+  ...createQuerySpec(
+    'fixtures',
+    ['playerIds', 'array-contains-any', userIds],
+    ['proposal.expiresAt', '>', now],
+  ),
+  orderBy: [['proposal.expiresAt', 'asc']],
+});
+
 export const selectUnfinishedTournaments = (userId) =>
-  select(
+  createQuerySpec(
     'tournaments',
     ['memberIds', 'array-contains', userId],
     ['status', 'in', ['draft', 'active']],
   );
 
 export const selectTournamentMemberships = (tournamentId) =>
-  select('memberships', ['tournamentId', '==', tournamentId]);
-export const selectPlayerMemberships = (userId) => select('memberships', ['userId', '==', userId]);
+  createQuerySpec('memberships', ['tournamentId', '==', tournamentId]);
+export const selectPlayerMemberships = (userId) =>
+  createQuerySpec('memberships', ['userId', '==', userId]);
 export const selectPlayerStandings = (userId) =>
-  select('standings', ['playerIds', 'array-contains', userId]);
+  createQuerySpec('standings', ['playerIds', 'array-contains', userId]);
 
 export const selectMessages = (conversationId) =>
-  select(`conversations/${conversationId}/messages`);
+  createQuerySpec(`conversations/${conversationId}/messages`);
 
 export const selectLatestMessage = (conversationId) => ({
   ...selectMessages(conversationId),
@@ -90,24 +126,32 @@ export const selectLatestMessage = (conversationId) => ({
   limit: 1,
 });
 
-export const selectMessagesSince = (conversationId, senderId, sinceAt) => ({
+const selectSince = (conversationId, sinceAt, ...filters) => ({
   ...selectMessages(conversationId),
-  where: [
-    ['senderId', '==', senderId],
-    ['createdAt', '>=', sinceAt],
-  ],
-  orderBy: [['createdAt', 'asc']],
+  where: [...filters, ['createdAt', '>=', sinceAt]],
+  orderBy: [['createdAt', 'desc']],
 });
 
-export const selectPlayerDevices = (userId) => select('deviceTokens', ['userId', '==', userId]);
-export const selectTokenRegistrations = (token) => select('deviceTokens', ['token', '==', token]);
-export const selectPushReceipts = (userId) => select('pushReceipts', ['userId', '==', userId]);
+export const selectMessagesSince = (conversationId, senderId, sinceAt) =>
+  selectSince(conversationId, sinceAt, ['senderId', '==', senderId]);
+
+export const selectDeletedMessagesSince = (conversationId, senderId, sinceAt) =>
+  selectSince(conversationId, sinceAt, ['senderId', '==', senderId], ['isDeleted', '==', true]);
+
+export const selectPlayerDevices = (userId) =>
+  createQuerySpec('deviceTokens', ['userId', '==', userId]);
+export const selectTokenRegistrations = (token) =>
+  createQuerySpec('deviceTokens', ['token', '==', token]);
+export const selectPushReceipts = (userId) =>
+  createQuerySpec('pushReceipts', ['userId', '==', userId]);
 export const selectAlertsMentioning = (userId) =>
-  select('alerts', ['mentionedIds', 'array-contains', userId]);
-export const selectFollowsBy = (userId) => select('follows', ['followerId', '==', userId]);
-export const selectFollowsOf = (userId) => select('follows', ['followeeId', '==', userId]);
-export const selectBlocksBy = (userId) => select('blocks', ['blockerId', '==', userId]);
-export const selectBlocksOf = (userId) => select('blocks', ['blockedId', '==', userId]);
+  createQuerySpec('alerts', ['mentionedIds', 'array-contains', userId]);
+export const selectFollowsBy = (userId) => createQuerySpec('follows', ['followerId', '==', userId]);
+export const selectFollowsOf = (userId) => createQuerySpec('follows', ['followeeId', '==', userId]);
+export const selectBlocksBy = (userId) => createQuerySpec('blocks', ['blockerId', '==', userId]);
+export const selectBlocksOf = (userId) => createQuerySpec('blocks', ['blockedId', '==', userId]);
 export const selectAbuseReportsAbout = (userId) =>
-  select('abuseReports', ['subjectId', '==', userId]);
-export const selectModerators = () => select('moderators');
+  createQuerySpec('abuseReports', ['subjectId', '==', userId]);
+export const selectTournamentAbuseReports = (tournamentId) =>
+  createQuerySpec('abuseReports', ['tournamentId', '==', tournamentId]);
+export const selectModerators = () => createQuerySpec('moderators');

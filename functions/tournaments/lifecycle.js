@@ -61,6 +61,7 @@ async function deleteTournament(transaction, tournament) {
   deleteDraftDivisions(transaction, listDivisionIds(tournament));
   if (tournament.iconImageId) releaseImage(transaction, tournament.iconImageId);
   transaction.enqueueTask('deleteMessages', [tournament.id]);
+  transaction.enqueueTask('escalateAbuseReports', [tournament.id]);
 }
 
 export const lifecycleActions = {

@@ -6,17 +6,20 @@ export function findOverlap(intervals, startAt, endAt) {
   return intervals.find((interval) => interval.startAt < endAt && startAt < interval.endAt);
 }
 
-/** Both inputs and the result are sorted and disjoint. */
-export function intersectIntervals(first, second) {
-  const shared = [];
+/**
+ * Calls `search(startAt, endAt)` on each intersection of two sorted interval lists, in order.
+ * Returns its first result that isn't null, or null.
+ */
+export function searchIntersections(first, second, search) {
   let firstIndex = 0;
   let secondIndex = 0;
   while (firstIndex < first.length && secondIndex < second.length) {
     const startAt = Math.max(first[firstIndex].startAt, second[secondIndex].startAt);
     const endAt = Math.min(first[firstIndex].endAt, second[secondIndex].endAt);
-    if (startAt < endAt) shared.push({ startAt, endAt });
+    const result = startAt < endAt ? search(startAt, endAt) : null;
+    if (result !== null) return result;
     if (first[firstIndex].endAt === endAt) firstIndex += 1;
     else secondIndex += 1;
   }
-  return shared;
+  return null;
 }

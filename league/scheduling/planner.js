@@ -1,6 +1,6 @@
 import mapValues from 'lodash/mapValues.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time.js';
-import { findOverlap, intersectIntervals, roundUp } from './intervals.js';
+import { findOverlap, searchIntersections, roundUp } from './intervals.js';
 import { PlayerSchedule } from './playerSchedule.js';
 
 export const KICK_OFF_STEP_MS = 15 * MINUTE_MS;
@@ -23,8 +23,8 @@ export function createSchedules({ playersById, tournamentsById, now }) {
 /** Everything that constrains the kick-off of one fixture. */
 export function getConstraints(fixture, tournament, schedulesById) {
   return {
-    home: schedulesById[fixture.homeId],
-    away: schedulesById[fixture.awayId],
+    homeSchedule: schedulesById[fixture.homeId],
+    awaySchedule: schedulesById[fixture.awayId],
     durationMs: tournament.matchMinutes * MINUTE_MS,
     deadlineAt: tournament.deadlineAt,
     excludedIntervals: fixture.excludedIntervals,
@@ -33,14 +33,14 @@ export function getConstraints(fixture, tournament, schedulesById) {
 
 /** The earliest conflict-free kick-off of a match that lies within the interval, or null. */
 function findKickOffWithin(constraints, intervalStartAt, intervalEndAt) {
-  const { home, away, durationMs, deadlineAt, excludedIntervals } = constraints;
+  const { homeSchedule, awaySchedule, durationMs, deadlineAt, excludedIntervals } = constraints;
   const latestStartAt = Math.min(intervalEndAt, deadlineAt) - durationMs;
   let startAt = roundUp(intervalStartAt, KICK_OFF_STEP_MS);
   while (startAt <= latestStartAt) {
     const endAt = startAt + durationMs;
     const blockedUntil =
-      home.findConflict(startAt, endAt)?.untilAt ??
-      away.findConflict(startAt, endAt)?.untilAt ??
+      homeSchedule.findConflict(startAt, endAt)?.untilAt ??
+      awaySchedule.findConflict(startAt, endAt)?.untilAt ??
       findOverlap(excludedIntervals, startAt, endAt)?.endAt;
     if (blockedUntil === undefined) return startAt;
     startAt = roundUp(blockedUntil, KICK_OFF_STEP_MS);
@@ -64,16 +64,19 @@ export function listKickOffs(constraints, intervals) {
 
 /** Returns `{ kickOffAt }` for the earliest fit before the deadline, or `{ blockedReason }`. */
 function searchKickOff(constraints) {
-  const { home, away, durationMs } = constraints;
-  if (!home.hasSlots || !away.hasSlots) return { blockedReason: 'no-availability' };
-  let blockedReason = 'no-shared-time';
-  for (const { startAt, endAt } of intersectIntervals(home.freeIntervals, away.freeIntervals)) {
-    if (roundUp(startAt, KICK_OFF_STEP_MS) + durationMs > endAt) continue;
-    const kickOffAt = findKickOffWithin(constraints, startAt, endAt);
-    if (kickOffAt !== null) return { kickOffAt };
-    blockedReason = 'no-room';
-  }
-  return { blockedReason };
+  const { homeSchedule, awaySchedule, durationMs } = constraints;
+  if (!homeSchedule.hasSlots || !awaySchedule.hasSlots) return { blockedReason: 'no-availability' };
+  let hasSharedWindow = false;
+  const kickOffAt = searchIntersections(
+    homeSchedule.freeIntervals,
+    awaySchedule.freeIntervals,
+    (startAt, endAt) => {
+      hasSharedWindow ||= roundUp(startAt, KICK_OFF_STEP_MS) + durationMs <= endAt;
+      return findKickOffWithin(constraints, startAt, endAt);
+    },
+  );
+  if (kickOffAt !== null) return { kickOffAt };
+  return { blockedReason: hasSharedWindow ? 'no-room' : 'no-shared-time' };
 }
 
 function planFixture(fixture, constraints, now) {
@@ -83,8 +86,8 @@ function planFixture(fixture, constraints, now) {
   const endAt = kickOffAt + constraints.durationMs;
   if (endAt > now + BOOKING_HORIZON_MS)
     return { ...decision, nextPlanAt: endAt - BOOKING_HORIZON_MS };
-  constraints.home.addBooking(kickOffAt, endAt);
-  constraints.away.addBooking(kickOffAt, endAt);
+  constraints.homeSchedule.addBooking(kickOffAt, endAt);
+  constraints.awaySchedule.addBooking(kickOffAt, endAt);
   return { ...decision, scheduledAt: kickOffAt };
 }
 

@@ -6,17 +6,12 @@ const listReminderTimes = (scheduledAt) =>
 
 export const getFirstReminderAt = (scheduledAt) => Math.min(...listReminderTimes(scheduledAt));
 
-export function isReminderValid(fixture, kickOffAt, now) {
-  return fixture.status === 'scheduled' && fixture.scheduledAt === kickOffAt && now < kickOffAt;
-}
-
 /**
  * The players to remind at `now`, and when to check again. A fixture is checked at each possible
  * lead time, so a changed preference applies without rewriting any fixture.
  */
 export function planReminders(fixture, prefsById, now) {
-  if (!isReminderValid(fixture, fixture.scheduledAt, now))
-    return { dueIds: [], nextReminderAt: null };
+  if (now >= fixture.scheduledAt) return { dueIds: [], nextReminderAt: null };
   const pendingIds = fixture.playerIds.filter((id) => !fixture.remindedIds.includes(id));
   const dueIds = pendingIds.filter((id) => {
     const { reminderMinutes } = resolveNotificationPrefs(prefsById[id]);

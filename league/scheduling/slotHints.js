@@ -2,7 +2,7 @@ import orderBy from 'lodash/orderBy.js';
 import range from 'lodash/range.js';
 import uniq from 'lodash/uniq.js';
 import { getOpponentId } from '../outcomes.js';
-import { SLOTS_PER_DAY, toSlot, toSlotIndex } from './availability.js';
+import { toSlot, toSlotIndex } from './availability.js';
 import {
   BOOKING_HORIZON_MS,
   createSchedules,
@@ -11,9 +11,9 @@ import {
   listKickOffs,
   planFixtures,
 } from './planner.js';
+import { createTimeOfDayMeasure } from './timeOfDay.js';
 
 const MAX_HINTED_SLOTS = 6;
-const DEFAULT_PREFERRED_SLOT_INDEX = toSlotIndex({ weekday: 0, startMinute: 20 * 60 });
 
 function planWithSlots(input, slotIndexes) {
   const { playersById, userId } = input;
@@ -57,38 +57,33 @@ function listCandidates(input, { schedulesById, decisions }, paintedIndexes) {
   return [...candidatesByKey.values()];
 }
 
-/** Distance in slots from `slotIndex` to the nearest time of day in `preferredIndexes`. */
-function getTimeOfDayDistance(slotIndex, preferredIndexes) {
-  const distances = preferredIndexes.map((index) => Math.abs(index - slotIndex) % SLOTS_PER_DAY);
-  return Math.min(...distances.map((distance) => Math.min(distance, SLOTS_PER_DAY - distance)));
-}
-
-/** Ranks by blocked fixtures per slot, then all fixtures per slot, then the player's usual time of day. */
-function chooseCandidate(candidates, slotBudget, preferredIndexes) {
-  const withinBudget = candidates.filter(
-    ({ slotIndexes }) => slotIndexes.length > 0 && slotIndexes.length <= slotBudget,
+/**
+ * Ranks by blocked fixtures per slot, then all fixtures per slot, then the player's usual time of
+ * day. Night slots are left out, because a painted slot books without a further question.
+ */
+function chooseCandidate(candidates, slotBudget, measureTimeOfDay) {
+  const eligible = candidates.filter(
+    ({ slotIndexes }) =>
+      slotIndexes.length > 0 &&
+      slotIndexes.length <= slotBudget &&
+      !slotIndexes.some((index) => measureTimeOfDay(index).isNight),
   );
   const criteria = [
     ({ decisions, slotIndexes }) =>
       [...decisions].filter((decision) => decision.blockedReason).length / slotIndexes.length,
     ({ decisions, slotIndexes }) => decisions.size / slotIndexes.length,
-    ({ slotIndexes }) => getTimeOfDayDistance(slotIndexes[0], preferredIndexes),
+    ({ slotIndexes }) => measureTimeOfDay(slotIndexes[0]).distanceMinutes,
   ];
-  return orderBy(withinBudget, criteria, ['desc', 'desc', 'asc'])[0];
+  return orderBy(eligible, criteria, ['desc', 'desc', 'asc'])[0];
 }
 
-/** 0 for blocked, 1 for deferred and 2 for booked. */
-function rankDecision({ blockedReason, scheduledAt }) {
-  if (blockedReason) return 0;
-  return scheduledAt === null ? 1 : 2;
-}
-
-/** The number of fixtures whose decision improved, less those whose decision got worse. */
+/** How many fixtures are no longer blocked or are newly booked, whichever is more. */
 function countUnlocked(before, after) {
-  return after.decisions.reduce(
-    (count, decision, index) =>
-      count + Math.sign(rankDecision(decision) - rankDecision(before.decisions[index])),
-    0,
+  const countWith = ({ decisions }, field) =>
+    decisions.filter((decision) => decision[field] !== null).length;
+  return Math.max(
+    countWith(before, 'blockedReason') - countWith(after, 'blockedReason'),
+    countWith(after, 'scheduledAt') - countWith(before, 'scheduledAt'),
   );
 }
 
@@ -98,8 +93,7 @@ function countUnlocked(before, after) {
  */
 export function suggestSlots(input) {
   const paintedIndexes = input.playersById[input.userId].slots.map(toSlotIndex);
-  const preferredIndexes =
-    paintedIndexes.length > 0 ? paintedIndexes : [DEFAULT_PREFERRED_SLOT_INDEX];
+  const measureTimeOfDay = createTimeOfDayMeasure(input.playersById[input.userId].slots);
   const initialPlan = planWithSlots(input, paintedIndexes);
   const hintedIndexes = [];
   let plan = initialPlan;
@@ -109,7 +103,7 @@ export function suggestSlots(input) {
     const candidate = chooseCandidate(
       candidates,
       MAX_HINTED_SLOTS - hintedIndexes.length,
-      preferredIndexes,
+      measureTimeOfDay,
     );
     if (!candidate) break;
     const nextPlan = planWithSlots(input, [...currentIndexes, ...candidate.slotIndexes]);

@@ -6,8 +6,13 @@ import uniqBy from 'lodash/uniqBy.js';
 import { getOpponentId } from '../outcomes.js';
 import { MINUTE_MS } from '../time.js';
 import { createSchedules, getConstraints, listKickOffs, MIN_NOTICE_MS } from './planner.js';
+import { createTimeOfDayMeasure } from './timeOfDay.js';
 
 const MAX_SUGGESTIONS = 3;
+const MAX_EXTENSION_MINUTES = 120;
+
+/** Exceeds any two players' other costs, so a night kick-off ranks last. */
+const NIGHT_COST = 10_000;
 
 /** The smallest extension of one free interval that would contain the match. */
 function measureExtension({ freeIntervals }, startAt, endAt) {
@@ -16,55 +21,97 @@ function measureExtension({ freeIntervals }, startAt, endAt) {
     const earlierMs = Math.max(0, free.startAt - startAt);
     const laterMs = Math.max(0, endAt - free.endAt);
     return {
+      type: earlierMs > laterMs ? 'earlier' : 'later',
       minutes: Math.ceil((earlierMs + laterMs) / MINUTE_MS),
-      direction: earlierMs > laterMs ? 'earlier' : 'later',
     };
   });
-  return minBy(extensions, 'minutes') ?? { minutes: 0, direction: null };
+  return minBy(extensions, 'minutes');
 }
 
-function rankKickOffs({ fixture, tournament, playersById, userId, now }) {
+/**
+ * Returns a function from a kick-off to `{ fit, cost }` for one player. `fit.type` is 'inside',
+ * 'outside', or 'earlier' or 'later' by `fit.minutes`. `cost` is in minutes.
+ */
+function createFitMeasure(player, schedule, durationMs) {
+  const measureTimeOfDay = createTimeOfDayMeasure(player.slots);
+  return (kickOffAt) => {
+    const extension = measureExtension(schedule, kickOffAt, kickOffAt + durationMs);
+    if (extension?.minutes === 0) return { fit: { type: 'inside' }, cost: 0 };
+    const { distanceMinutes, isNight } = measureTimeOfDay(schedule.getSlotIndex(kickOffAt));
+    const nightCost = isNight ? NIGHT_COST : 0;
+    if (extension?.minutes <= MAX_EXTENSION_MINUTES)
+      return { fit: extension, cost: extension.minutes + nightCost };
+    return { fit: { type: 'outside' }, cost: MAX_EXTENSION_MINUTES + distanceMinutes + nightCost };
+  };
+}
+
+function rankKickOffs({ fixture, tournament, userId, now }, playersById) {
   const schedulesById = createSchedules({
     playersById,
     tournamentsById: { [tournament.id]: tournament },
     now,
   });
   const constraints = getConstraints(fixture, tournament, schedulesById);
-  const ownSchedule = schedulesById[userId];
-  const opponentSchedule = schedulesById[getOpponentId(fixture, userId)];
-  if (!ownSchedule.hasSlots && !opponentSchedule.hasSlots) return [];
+  const [measureOwnFit, measureOpponentFit] = [userId, getOpponentId(fixture, userId)].map((id) =>
+    createFitMeasure(playersById[id], schedulesById[id], constraints.durationMs),
+  );
+  // Kick-offs near the booked time or a declined one are no alternative to it.
+  const declinedTimes = fixture.history
+    .filter(({ type }) => type === 'declined')
+    .map((entry) => entry.proposedKickOffAt);
+  const isNearRejectedTime = (kickOffAt) =>
+    [fixture.scheduledAt, ...declinedTimes].some(
+      (time) => time && Math.abs(time - kickOffAt) < MIN_NOTICE_MS,
+    );
 
-  const anyTime = { startAt: now + MIN_NOTICE_MS, endAt: tournament.deadlineAt };
-  const candidates = listKickOffs(constraints, [anyTime]).map((kickOffAt) => ({
-    kickOffAt,
-    own: measureExtension(ownSchedule, kickOffAt, kickOffAt + constraints.durationMs),
-    opponent: measureExtension(opponentSchedule, kickOffAt, kickOffAt + constraints.durationMs),
-  }));
+  const candidates = listKickOffs(constraints, [
+    { startAt: now + MIN_NOTICE_MS, endAt: tournament.deadlineAt },
+  ])
+    .filter((kickOffAt) => !isNearRejectedTime(kickOffAt))
+    .map((kickOffAt) => ({
+      kickOffAt,
+      own: measureOwnFit(kickOffAt),
+      opponent: measureOpponentFit(kickOffAt),
+    }));
   const ranked = sortBy(
     candidates,
-    ({ own, opponent }) => own.minutes + opponent.minutes,
-    // A gap of hours is split between the players; within an hour, the proposer covers it.
-    ({ own, opponent }) => Math.ceil(Math.max(own.minutes, opponent.minutes) / 60),
-    ({ opponent }) => opponent.minutes,
+    ({ own, opponent }) => own.cost + opponent.cost,
+    ({ opponent }) => opponent.cost,
   );
-  return uniqBy(ranked, ({ kickOffAt }) => ownSchedule.getDayNumber(kickOffAt)).slice(
-    0,
-    MAX_SUGGESTIONS,
-  );
+  return uniqBy(ranked, ({ kickOffAt }) => schedulesById[userId].getDayNumber(kickOffAt))
+    .slice(0, MAX_SUGGESTIONS)
+    .map(({ kickOffAt, own, opponent }) => ({
+      kickOffAt,
+      ownFit: own.fit,
+      opponentFit: opponent.fit,
+    }));
 }
 
 /**
  * Up to three bookable kick-offs, on different days, that are nearest to both players' slots.
- * Each is `{ kickOffAt, own, opponent }`, with the extension that each player would need.
+ * `context.proposedBookings` are the players' open proposals, which count as bookings.
  */
 export function suggestKickOffs(context) {
-  const suggestions = rankKickOffs(context);
+  const { fixture, proposedBookings = [] } = context;
+  const playersById = mapValues(context.playersById, (player, playerId) => {
+    const bookings = [
+      ...player.bookings,
+      ...proposedBookings.filter(({ playerIds }) => playerIds.includes(playerId)),
+    ];
+    return { ...player, bookings: bookings.filter((booking) => booking.fixtureId !== fixture.id) };
+  });
+  if (Object.values(playersById).every((player) => player.slots.length === 0)) return [];
+
+  const suggestions = rankKickOffs(context, playersById);
   if (suggestions.length > 0) return suggestions;
   // An agreed time may exceed a player's pace, so pace must not leave a fixture without options.
-  const playersById = mapValues(context.playersById, (player) => ({
+  const playersWithoutPace = mapValues(playersById, (player) => ({
     ...player,
     maxPerWeek: null,
     breakMinutes: 0,
   }));
-  return rankKickOffs({ ...context, playersById });
+  return rankKickOffs(context, playersWithoutPace).map((suggestion) => ({
+    ...suggestion,
+    exceedsPace: true,
+  }));
 }

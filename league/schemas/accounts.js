@@ -14,7 +14,10 @@ function hasGamerTagLength(tag) {
 
 function hasGamerTagCharacters(tag) {
   // Invisible letters would let one tag impersonate another.
-  return /^[\p{L}\p{M}\p{Nd}_. -]*$/u.test(tag) && !/\p{Default_Ignorable_Code_Point}/u.test(tag);
+  return (
+    /^(?!\p{M})[\p{L}\p{M}\p{Nd}_. -]*$/u.test(tag) &&
+    !/\p{Default_Ignorable_Code_Point}/u.test(tag)
+  );
 }
 
 function isReservedGamerTag(tag) {

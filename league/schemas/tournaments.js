@@ -66,7 +66,9 @@ export const joinTournamentSchema = z.object({
 });
 
 const keepLonePlayers = z.optional(z.boolean());
-const seasonNumber = z.int('The season number is missing.');
+const seasonNumber = z
+  .int('The season number is missing.')
+  .check(z.gte(1, 'Seasons are numbered from 1.'));
 
 export const tournamentIdSchema = z.object({ tournamentId });
 export const activateTournamentSchema = z.object({ tournamentId, keepLonePlayers });

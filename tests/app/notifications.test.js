@@ -74,3 +74,17 @@ test('signing out deletes this device’s token', async () => {
   await pressControl('Sign out of this phone');
   expect(backend.writes.at(-1)).toEqual({ path: DEVICE_PATH, fields: null });
 });
+
+test('a token left by an offline sign-out is invalidated at the next start', async () => {
+  await renderApp('/');
+  screen.unmount();
+  await renderApp('/', { isSignedIn: false });
+  expect(Notifications.unregisterForNotificationsAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a tap closes an open sheet', async () => {
+  await renderApp('/settings');
+  await pressControl(/^Sign out/);
+  await tapNotification(BOOKING_DATA);
+  expect(screen.queryByText('Sign out?', { includeHiddenElements: true })).toBeNull();
+});

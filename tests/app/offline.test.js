@@ -1,30 +1,32 @@
 import { createAccountStorage } from '../../firebase/offline/accountStorage';
 import { LiveStore } from '../../firebase/offline/liveStore';
 import { MessageQueue } from '../../firebase/offline/messageQueue';
-import { createMirror, MAX_MIRROR_ENTRIES } from '../../firebase/offline/mirror';
+import { createMirror } from '../../firebase/offline/mirror';
 
 const ROWS = [{ id: 'row' }];
+const PROFILE_SPEC = { collection: 'users', id: 'viewer' };
 
 jest.useFakeTimers();
 
 const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 
 /** One start of the app, with a query whose listener the test drives. */
-async function startQuery() {
+async function startQuery(spec = { collection: 'standings' }) {
   const subscribeToData = jest.fn(() => () => {});
   const store = new LiveStore({
     subscribeToData,
-    mirror: createMirror(createAccountStorage('viewer')),
+    storage: createAccountStorage('viewer'),
+    profileSpec: PROFILE_SPEC,
   });
-  const query = store.getQuery({ collection: 'standings' });
+  const query = store.getQuery(spec);
   query.subscribe(() => {});
   await flushPromises();
   const [, emitData, emitError] = subscribeToData.mock.lastCall;
   return { store, query, subscribeToData, emitData, emitError };
 }
 
-async function startLoadedQuery() {
-  const started = await startQuery();
+async function startLoadedQuery(spec) {
+  const started = await startQuery(spec);
   started.emitData({ data: ROWS, isFromCache: false });
   await flushPromises();
   return started;
@@ -54,10 +56,24 @@ test('a denied listener deletes its mirrored data', async () => {
 });
 
 test('the mirror evicts its oldest entry', async () => {
-  const mirror = createMirror(createAccountStorage('viewer'));
-  for (let index = 0; index <= MAX_MIRROR_ENTRIES; index += 1)
-    await mirror.writeEntry(`key${index}`, index);
-  expect([await mirror.readEntry('key0'), await mirror.readEntry('key1')]).toEqual([undefined, 1]);
+  const mirror = createMirror(createAccountStorage('viewer'), 'lists', 2);
+  const entries = ['first', 'second', 'third'].map(mirror.getEntry);
+  for (const entry of entries) await entry.write(ROWS);
+  expect(await Promise.all(entries.map((entry) => entry.read()))).toEqual([undefined, ROWS, ROWS]);
+});
+
+test('browsing hundreds of players does not evict the profile', async () => {
+  await startLoadedQuery(PROFILE_SPEC);
+  for (let index = 0; index < 300; index += 1)
+    await startLoadedQuery({ collection: 'users', id: `player${index}` });
+  expect((await startQuery(PROFILE_SPEC)).query.state.data).toEqual(ROWS);
+});
+
+test('a later page keeps the first page’s mirror current', async () => {
+  await startLoadedQuery({ collection: 'messages', limit: 50, pageSize: 25 });
+  expect(
+    (await startQuery({ collection: 'messages', limit: 25, pageSize: 25 })).query.state.data,
+  ).toEqual(ROWS);
 });
 
 test('a transient failure retries the same message before the next', async () => {

@@ -5,7 +5,7 @@ import { pressControl, renderApp } from './support/renderApp';
 const PARAMS = {
   tournamentId: 'league',
   fixtureId: 'match',
-  userId: 'rival',
+  userId: 'opponent',
   conversationId: 'direct',
   code: 'ABC234',
 };

@@ -10,9 +10,9 @@ import {
 import { createLogin, expect, test } from './support/fixtures.js';
 import * as ui from './support/interactions.js';
 
-test('1. a taken gamer tag is an inline error', async ({ server, openPhone }) => {
+test('1. a taken gamer tag is an inline error', async ({ server, openPlayerPage }) => {
   const { gamerTag } = await server.createPlayer('Taken');
-  const page = await openPhone(null, '/');
+  const page = await openPlayerPage(null, '/');
   await ui.tapButton(page, 'Create account');
   await ui.submitSignUp(page, { ...createLogin('Second'), gamerTag: gamerTag.toUpperCase() });
   await expect(page.getByRole('alert')).toHaveText('Gamer tag taken');
@@ -21,10 +21,10 @@ test('1. a taken gamer tag is an inline error', async ({ server, openPhone }) =>
 
 test('2. a new tournament has a green header, a code and its owner', async ({
   server,
-  openPhone,
+  openPlayerPage,
 }) => {
   const owner = await server.createPlayer('Owner');
-  const page = await openPhone(owner);
+  const page = await openPlayerPage(owner);
   await ui.tapButton(page, 'Create');
   await ui.fillFields(page, { Name: 'Friday League', Game: 'Test Football' });
   await ui.tapRadio(page, 'Red');
@@ -38,30 +38,30 @@ test('2. a new tournament has a green header, a code and its owner', async ({
 
 test('3. a lowercase code adds the player to the table and the members', async ({
   server,
-  openPhone,
+  openPlayerPage,
 }) => {
   const { code } = await createDraft({ server, playerCount: 1 });
   const joiner = await server.createPlayer('Joiner');
-  const page = await openPhone(joiner);
+  const page = await openPlayerPage(joiner);
   await ui.joinWithCode(page, code.toLowerCase());
   await ui.expectButton(page, new RegExp(`${joiner.gamerTag}, 0 points`));
   await ui.tapTab(page, 'Members');
   await ui.expectButton(page, `${joiner.gamerTag} Player`);
 });
 
-test('4. a fifth player is told the tournament is full', async ({ server, openPhone }) => {
+test('4. a fifth player is told the tournament is full', async ({ server, openPlayerPage }) => {
   const { code } = await createDraft({ server, playerCount: 4 });
-  const page = await openPhone(await server.createPlayer('Fifth'));
+  const page = await openPlayerPage(await server.createPlayer('Fifth'));
   await ui.joinWithCode(page, code);
   await ui.expectText(page, 'tournament full');
 });
 
 test('5. shared availability books the match and notifies both players', async ({
   server,
-  openPhone,
+  openPlayerPage,
 }) => {
   const { players } = await createActiveLeague({ server });
-  const pages = [await openPhone(players[0]), await openPhone(players[1])];
+  const pages = [await openPlayerPage(players[0]), await openPlayerPage(players[1])];
   for (const page of pages) {
     await ui.tapTab(page, 'Availability');
     for (const slot of ['Tuesday 20:00', 'Tuesday 20:30']) await ui.findCheckbox(page, slot).tap();
@@ -76,14 +76,14 @@ test('5. shared availability books the match and notifies both players', async (
   await ui.expectButton(pages[0], /Scheduled.*Tue 12 Jan, 20:00/);
 });
 
-test('6. a removed slot is used by neither league', async ({ server, openPhone }) => {
+test('6. a removed slot is used by neither league', async ({ server, openPlayerPage }) => {
   const first = await createActiveLeague({ server });
   const second = await createActiveLeague({
     server,
     players: [first.owner, await server.createPlayer('Other')],
   });
   await first.owner.saveAvailability(TUESDAY_EVENING);
-  const page = await openPhone(first.owner, '/availability');
+  const page = await openPlayerPage(first.owner, '/availability');
   await ui.findCheckbox(page, 'Tuesday 20:00').tap();
   await ui.tapButton(page, 'Save');
   await ui.expectText(page, 'Saved');
@@ -94,10 +94,13 @@ test('6. a removed slot is used by neither league', async ({ server, openPhone }
   await ui.expectButton(page, /Scheduled.*Tue 19 Jan, 20:30/);
 });
 
-test('7. a confirmed 3–1 reaches both tables without a refresh', async ({ server, openPhone }) => {
+test('7. a confirmed 3–1 reaches both tables without a refresh', async ({
+  server,
+  openPlayerPage,
+}) => {
   const match = await createBookedMatch({ server });
-  const homePage = await openPhone(match.home);
-  const awayPage = await openPhone(match.away);
+  const homePage = await openPlayerPage(match.home);
+  const awayPage = await openPlayerPage(match.away);
   await ui.tapButtons(homePage, /Scheduled/, 'Report result');
   await ui.fillScore(homePage, match, '3', '1');
   await ui.choosePicture(homePage, 'Add screenshot');
@@ -114,20 +117,23 @@ test('7. a confirmed 3–1 reaches both tables without a refresh', async ({ serv
   }
 });
 
-test('8. only an admin sees the controls for a disputed result', async ({ server, openPhone }) => {
+test('8. only an admin sees the controls for a disputed result', async ({
+  server,
+  openPlayerPage,
+}) => {
   const { owner, away, fixtureId } = await createReportedMatch({ server });
-  const awayPage = await openPhone(away, `/fixtures/${fixtureId}`);
+  const awayPage = await openPlayerPage(away, `/fixtures/${fixtureId}`);
   await ui.tapButton(awayPage, 'Dispute');
   await ui.fillFields(awayPage, { 'What’s wrong?': 'It was a draw' });
   await ui.tapButton(awayPage, 'Send dispute');
   await ui.expectText(awayPage, /^Disputed$/);
   await expect(ui.findButton(awayPage, /Resolve dispute|Admin controls/)).toBeHidden();
-  await ui.expectButton(await openPhone(owner, `/fixtures/${fixtureId}`), 'Resolve dispute');
+  await ui.expectButton(await openPlayerPage(owner, `/fixtures/${fixtureId}`), 'Resolve dispute');
 });
 
-test('9. an untouched report is confirmed after 48 hours', async ({ server, openPhone }) => {
+test('9. an untouched report is confirmed after 48 hours', async ({ server, openPlayerPage }) => {
   const { home, tournamentId } = await createReportedMatch({ server });
-  const page = await openPhone(home, `/tournaments/${tournamentId}`);
+  const page = await openPlayerPage(home, `/tournaments/${tournamentId}`);
   await ui.expectButton(page, new RegExp(`${home.gamerTag}, 0 points`));
   await server.runDueWork('2027-01-13T12:05:00Z');
   await ui.expectButton(page, new RegExp(`${home.gamerTag}, 3 points`));
@@ -135,7 +141,7 @@ test('9. an untouched report is confirmed after 48 hours', async ({ server, open
   await ui.expectButton(page, /Confirmed.*3–1/);
 });
 
-test('10. closing the season promotes and relegates', async ({ server, openPhone }) => {
+test('10. closing the season promotes and relegates', async ({ server, openPlayerPage }) => {
   const { owner, players, tournamentId, setWinner } = await createActiveLeague({
     server,
     playerCount: 6,
@@ -143,7 +149,7 @@ test('10. closing the season promotes and relegates', async ({ server, openPhone
   });
   await setWinner(players[1], players[2]);
   await setWinner(players[4], players[5]);
-  const page = await openPhone(owner, `/tournaments/${tournamentId}`);
+  const page = await openPlayerPage(owner, `/tournaments/${tournamentId}`);
   await ui.tapTab(page, 'Settings');
   await ui.tapButton(page, /Close season 1/);
   await ui.expectText(page, 'Up to Division 1');
@@ -161,14 +167,14 @@ test('10. closing the season promotes and relegates', async ({ server, openPhone
 
 test('11. a message sent offline is pending, then delivered once', async ({
   server,
-  openPhone,
+  openPlayerPage,
 }) => {
   const [sender, recipient] = [
     await server.createPlayer('Sender'),
     await server.createPlayer('Recipient'),
   ];
   const { conversationId } = await sender.callAction('openConversation', { userId: recipient.id });
-  const page = await openPhone(sender, `/conversations/${conversationId}`);
+  const page = await openPlayerPage(sender, `/conversations/${conversationId}`);
   await ui.expectText(page, 'No messages yet');
   await page.context().setOffline(true);
   await ui.sendMessage(page, 'Running late');
@@ -178,14 +184,14 @@ test('11. a message sent offline is pending, then delivered once', async ({
   expect(await server.findDocuments(`conversations/${conversationId}/messages`)).toHaveLength(1);
 });
 
-test('12. head-to-head sums to the two confirmed meetings', async ({ server, openPhone }) => {
+test('12. head-to-head sums to the two confirmed meetings', async ({ server, openPlayerPage }) => {
   const {
-    players: [viewer, rival],
+    players: [viewer, opponent],
     setWinner,
   } = await createActiveLeague({ server, legs: 2 });
-  await setWinner(viewer, rival, { leg: 1 });
-  await setWinner(rival, viewer, { leg: 2 });
-  const page = await openPhone(viewer, `/players/${rival.id}`);
+  await setWinner(viewer, opponent, { leg: 1 });
+  await setWinner(opponent, viewer, { leg: 2 });
+  const page = await openPlayerPage(viewer, `/players/${opponent.id}`);
   for (const label of ['Your wins: 1', 'Draws: 0', 'Your losses: 1'])
     await expect(page.getByLabel(label)).toBeVisible();
 });

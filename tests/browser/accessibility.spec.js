@@ -2,7 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { fillRoute, SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES } from '../support/routes.js';
 import { expect, test } from './support/fixtures.js';
 import * as ui from './support/interactions.js';
-import { createTourWorld } from './support/routeTour.js';
+import { createLongNameScenario } from './support/routeScenario.js';
 
 async function expectNoSeriousViolations(page, screenName) {
   await expect(page.getByRole('heading').first()).toBeVisible();
@@ -19,18 +19,18 @@ async function expectNoSeriousViolations(page, screenName) {
     .toEqual([]);
 }
 
-test('axe finds no serious fault on a signed-out route', async ({ openPhone }) => {
-  const page = await openPhone();
+test('axe finds no serious fault on a signed-out route', async ({ openPlayerPage }) => {
+  const page = await openPlayerPage();
   for (const route of SIGNED_OUT_ROUTES) {
     await page.goto(route);
     await expectNoSeriousViolations(page, route);
   }
 });
 
-test('axe finds no serious fault on a signed-in route', async ({ server, openPhone }) => {
+test('axe finds no serious fault on a signed-in route', async ({ server, openPlayerPage }) => {
   test.slow();
-  const { viewer, getRouteParams } = await createTourWorld(server);
-  const page = await openPhone(viewer);
+  const { viewer, getRouteParams } = await createLongNameScenario(server);
+  const page = await openPlayerPage(viewer);
   for (const route of SIGNED_IN_ROUTES) {
     await page.goto(fillRoute(route, getRouteParams(route)));
     await expectNoSeriousViolations(page, route);
@@ -39,10 +39,10 @@ test('axe finds no serious fault on a signed-in route', async ({ server, openPho
 
 test('axe finds no serious fault on a tournament’s tabs or in a sheet', async ({
   server,
-  openPhone,
+  openPlayerPage,
 }) => {
-  const { viewer, getRouteParams } = await createTourWorld(server);
-  const page = await openPhone(viewer, `/tournaments/${getRouteParams('').tournamentId}`);
+  const { viewer, getRouteParams } = await createLongNameScenario(server);
+  const page = await openPlayerPage(viewer, `/tournaments/${getRouteParams('').tournamentId}`);
   for (const tab of ['Fixtures', 'Chat', 'Members', 'Settings']) {
     await ui.tapTab(page, tab);
     await expectNoSeriousViolations(page, tab);

@@ -2,8 +2,8 @@ import { createDraft } from '../support/scenarios.js';
 import { createLogin, expect, test } from './support/fixtures.js';
 import * as ui from './support/interactions.js';
 
-test('each sign-up field has its own error', async ({ openPhone }) => {
-  const page = await openPhone(null, '/sign-up');
+test('each sign-up field has its own error', async ({ openPlayerPage }) => {
+  const page = await openPlayerPage(null, '/sign-up');
   await ui.submitSignUp(page, { gamerTag: 'x', email: 'nope', password: 'short' });
   await expect(page.getByRole('alert')).toHaveText([
     /3 to 20 characters/,
@@ -13,9 +13,9 @@ test('each sign-up field has its own error', async ({ openPhone }) => {
 });
 
 test('a sign-up that failed part-way can be sent again with the same email', async ({
-  openPhone,
+  openPlayerPage,
 }) => {
-  const page = await openPhone(null, '/sign-up');
+  const page = await openPlayerPage(null, '/sign-up');
   await page.route('**/api', (route) => route.abort());
   await ui.submitSignUp(page, createLogin('Retry'));
   await ui.expectText(page, 'Can’t reach Matchnight');
@@ -24,10 +24,13 @@ test('a sign-up that failed part-way can be sent again with the same email', asy
   await ui.expectText(page, 'No tournaments yet');
 });
 
-test('an account without a profile resumes at the gamer tag', async ({ server, openPhone }) => {
+test('an account without a profile resumes at the gamer tag', async ({
+  server,
+  openPlayerPage,
+}) => {
   const { email, password, gamerTag } = createLogin('Resume');
   await server.auth.createUser({ email, password });
-  const page = await openPhone(null, '/sign-in');
+  const page = await openPlayerPage(null, '/sign-in');
   await ui.fillFields(page, { Email: email, Password: password });
   await ui.tapButton(page, 'Sign in');
   await ui.fillFields(page, { 'Gamer tag': gamerTag });
@@ -35,17 +38,17 @@ test('an account without a profile resumes at the gamer tag', async ({ server, o
   await ui.expectText(page, 'No tournaments yet');
 });
 
-test('a wrong password is a field error', async ({ server, openPhone }) => {
+test('a wrong password is a field error', async ({ server, openPlayerPage }) => {
   const { email } = await server.createPlayer('Player');
-  const page = await openPhone(null, '/sign-in');
+  const page = await openPlayerPage(null, '/sign-in');
   await ui.fillFields(page, { Email: email, Password: 'incorrect' });
   await ui.tapButton(page, 'Sign in');
   await expect(page.getByRole('alert')).toHaveText('Wrong email or password.');
 });
 
-test('a password reset is confirmed', async ({ server, openPhone }) => {
+test('a password reset is confirmed', async ({ server, openPlayerPage }) => {
   const { email } = await server.createPlayer('Player');
-  const page = await openPhone(null, '/sign-in');
+  const page = await openPlayerPage(null, '/sign-in');
   await ui.tapButton(page, 'Forgot your password?');
   await ui.expectButton(page, 'Send reset link');
   await ui.fillFields(page, { Email: email });
@@ -53,15 +56,15 @@ test('a password reset is confirmed', async ({ server, openPhone }) => {
   await ui.expectText(page, 'Check your inbox');
 });
 
-test('an invite link survives a restart and sign-up', async ({ server, openPhone }) => {
+test('an invite link survives a restart and sign-up', async ({ server, openPlayerPage }) => {
   const { owner, tournamentId } = await createDraft({ server, playerCount: 1 });
-  const ownerPage = await openPhone(owner, `/tournaments/${tournamentId}`);
+  const ownerPage = await openPlayerPage(owner, `/tournaments/${tournamentId}`);
   await ui.tapButton(ownerPage, 'Invite');
   await ui.expectText(ownerPage, 'Copied');
   const [link] = (await ownerPage.evaluate(() => navigator.clipboard.readText())).match(/http\S+/);
 
   const login = createLogin('Invited');
-  const page = await openPhone(null, link);
+  const page = await openPlayerPage(null, link);
   await ui.expectText(page, 'You’ve been invited');
   await page.goto('/sign-up');
   await ui.submitSignUp(page, login);
@@ -71,10 +74,10 @@ test('an invite link survives a restart and sign-up', async ({ server, openPhone
 
 test('a second account on the same phone gets nothing of the first', async ({
   server,
-  openPhone,
+  openPlayerPage,
 }) => {
   const { owner, tournamentId } = await createDraft({ server, playerCount: 1 });
-  const page = await openPhone(owner);
+  const page = await openPlayerPage(owner);
   await ui.tapButton(page, /Test League/);
   await ui.tapTab(page, 'Chat');
   await page.context().setOffline(true);
@@ -94,9 +97,9 @@ test('a second account on the same phone gets nothing of the first', async ({
   expect(await server.findDocuments(`conversations/${tournamentId}/messages`)).toEqual([]);
 });
 
-test('an account is deleted only after a password check', async ({ server, openPhone }) => {
+test('an account is deleted only after a password check', async ({ server, openPlayerPage }) => {
   const player = await server.createPlayer('Leaver');
-  const page = await openPhone(player, '/settings');
+  const page = await openPlayerPage(player, '/settings');
   await ui.tapButton(page, 'Delete account');
   await ui.fillFields(page, { Password: 'incorrect' });
   await ui.tapButton(page, 'Delete my account');

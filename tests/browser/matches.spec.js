@@ -8,16 +8,19 @@ import {
 import { expect, test } from './support/fixtures.js';
 import * as ui from './support/interactions.js';
 
-async function openForBothPlayers(openPhone, { home, away, fixtureId }) {
+async function openForBothPlayers(openPlayerPage, { home, away, fixtureId }) {
   return [
-    await openPhone(home, `/fixtures/${fixtureId}`),
-    await openPhone(away, `/fixtures/${fixtureId}`),
+    await openPlayerPage(home, `/fixtures/${fixtureId}`),
+    await openPlayerPage(away, `/fixtures/${fixtureId}`),
   ];
 }
 
-test('an invalid report names each problem and keeps the input', async ({ server, openPhone }) => {
+test('an invalid report names each problem and keeps the input', async ({
+  server,
+  openPlayerPage,
+}) => {
   const match = await createBookedMatch({ server });
-  const page = await openPhone(match.home, `/fixtures/${match.fixtureId}/report`);
+  const page = await openPlayerPage(match.home, `/fixtures/${match.fixtureId}/report`);
   await ui.fillScore(page, match, '31', '1');
   await ui.choosePicture(page, 'Add screenshot', Buffer.from('not a picture'));
   await ui.tapButton(page, 'Send report');
@@ -29,14 +32,14 @@ test('an invalid report names each problem and keeps the input', async ({ server
   await expect(ui.findField(page, `Goals for ${match.home.gamerTag}`)).toHaveValue('31');
 });
 
-test('a screenshot opens in the full-screen viewer', async ({ server, openPhone }) => {
+test('a screenshot opens in the full-screen viewer', async ({ server, openPlayerPage }) => {
   const { away, fixtureId } = await createReportedMatch({ server });
-  const page = await openPhone(away, `/fixtures/${fixtureId}`);
+  const page = await openPlayerPage(away, `/fixtures/${fixtureId}`);
   await ui.tapButton(page, /^Screenshot from/);
   await expect(page.getByRole('dialog').getByRole('img')).toHaveJSProperty('naturalWidth', 960);
 });
 
-test('a reused screenshot is pointed out to the opponent', async ({ server, openPhone }) => {
+test('a reused screenshot is pointed out to the opponent', async ({ server, openPlayerPage }) => {
   const { home, away, score, findFixture } = await createBookedMatch({ server, legs: 2 });
   const returnLeg = await findFixture(home, away, { leg: 2 });
   for (const fixtureId of [score.fixtureId, returnLeg.id]) {
@@ -46,12 +49,18 @@ test('a reused screenshot is pointed out to the opponent', async ({ server, open
       imageIds: [await home.saveImage(await drawScreenshot('Reused'))],
     });
   }
-  await ui.expectText(await openPhone(away, `/fixtures/${returnLeg.id}`), 'Screenshot used before');
+  await ui.expectText(
+    await openPlayerPage(away, `/fixtures/${returnLeg.id}`),
+    'Screenshot used before',
+  );
 });
 
-test('a withdrawn report reopens the match for the opponent', async ({ server, openPhone }) => {
+test('a withdrawn report reopens the match for the opponent', async ({
+  server,
+  openPlayerPage,
+}) => {
   const [homePage, awayPage] = await openForBothPlayers(
-    openPhone,
+    openPlayerPage,
     await createReportedMatch({ server }),
   );
   await ui.tapButtons(homePage, 'Withdraw report', 'Withdraw');
@@ -60,7 +69,7 @@ test('a withdrawn report reopens the match for the opponent', async ({ server, o
 
 test('a blocked match says why, and its suggestion books when accepted', async ({
   server,
-  openPhone,
+  openPlayerPage,
 }) => {
   const players = [
     await server.createPlayer('London'),
@@ -69,7 +78,7 @@ test('a blocked match says why, and its suggestion books when accepted', async (
   await players[0].saveAvailability(createSlots([THURSDAY], 19, 21));
   await players[1].saveAvailability(createSlots([THURSDAY], 16, 18));
   await createActiveLeague({ server, players, deadline: '2027-02-28' });
-  const [page, opponentPage] = [await openPhone(players[0]), await openPhone(players[1])];
+  const [page, opponentPage] = [await openPlayerPage(players[0]), await openPlayerPage(players[1])];
   await ui.tapButton(page, /Find a time/);
   await ui.expectText(page, `You and ${players[1].gamerTag} are never free together`);
   await ui.expectText(page, 'stay on 30 min longer on Thursday');
@@ -80,9 +89,12 @@ test('a blocked match says why, and its suggestion books when accepted', async (
   await ui.expectText(page, 'accepted Thu 14 Jan, 21:00');
 });
 
-test('a counter-proposal moves the match once it is accepted', async ({ server, openPhone }) => {
+test('a counter-proposal moves the match once it is accepted', async ({
+  server,
+  openPlayerPage,
+}) => {
   const [homePage, awayPage] = await openForBothPlayers(
-    openPhone,
+    openPlayerPage,
     await createBookedMatch({ server }),
   );
   await ui.tapButtons(homePage, 'Change the time', 'Send proposal');
@@ -91,9 +103,9 @@ test('a counter-proposal moves the match once it is accepted', async ({ server, 
   await ui.expectText(awayPage, 'accepted Mon 11 Jan, 21:00');
 });
 
-test('"play now" opens check-in once accepted', async ({ server, openPhone }) => {
+test('"play now" opens check-in once accepted', async ({ server, openPlayerPage }) => {
   const [homePage, awayPage] = await openForBothPlayers(
-    openPhone,
+    openPlayerPage,
     await createBookedMatch({ server }),
   );
   await ui.tapButtons(homePage, 'Change the time', 'Ask to play now');
@@ -101,36 +113,41 @@ test('"play now" opens check-in once accepted', async ({ server, openPhone }) =>
   await ui.expectButton(homePage, 'I’m here');
 });
 
-test('a no-show becomes a marked walkover', async ({ server, openPhone }) => {
+test('a no-show becomes a marked walkover', async ({ server, openPlayerPage }) => {
   const match = await createBookedMatch({ server });
   await server.runDueWork('2027-01-12T20:00:00Z');
-  const [homePage, awayPage] = await openForBothPlayers(openPhone, match);
+  const [homePage, awayPage] = await openForBothPlayers(openPlayerPage, match);
   await ui.tapButton(homePage, 'I’m here');
   await ui.expectText(homePage, 'you can claim a walkover in');
   await server.runDueWork('2027-01-12T20:16:00Z');
   await homePage.clock.setSystemTime(server.now);
   await ui.tapButtons(homePage, 'Claim walkover', 'Send claim');
   await ui.tapButtons(awayPage, 'Confirm 3–0', 'See the table');
-  await ui.expectText(awayPage, 'Includes 3–0 walkovers');
+  await ui.expectText(awayPage, 'Wins by 3–0 walkover');
 });
 
-test('a concession is a walkover for the opponent', async ({ server, openPhone }) => {
+test('a concession is a walkover for the opponent', async ({ server, openPlayerPage }) => {
   const [homePage, awayPage] = await openForBothPlayers(
-    openPhone,
+    openPlayerPage,
     await createBookedMatch({ server }),
   );
   await ui.tapButtons(homePage, 'More options', 'Concede', 'Concede the match');
   await ui.expectText(awayPage, /^Walkover$/);
 });
 
-test('the schedule shows upcoming and completed matches by week', async ({ server, openPhone }) => {
-  const { home, owner, setWinner } = await createBookedMatch({ server });
-  await setWinner(home, owner);
-  const page = await openPhone(home, '/schedule');
-  await expect(page.getByRole('main').getByRole('button')).toHaveText([/Confirmed/, /Scheduled/]);
-  await ui.tapButton(page, 'Next week');
-  await ui.expectText(page, 'No matches this week');
-  await ui.tapButton(page, /Pick a week/);
-  await ui.tapRadio(page, '13 Jan 2027');
-  await ui.expectText(page, 'Tuesday 12 January');
+test('a declined proposal is recorded for the proposer', async ({ server, openPlayerPage }) => {
+  const [homePage, awayPage] = await openForBothPlayers(
+    openPlayerPage,
+    await createBookedMatch({ server }),
+  );
+  await ui.tapButtons(homePage, 'Change the time', 'Send proposal');
+  await ui.tapButton(awayPage, 'Decline');
+  await ui.expectText(homePage, 'declined a proposed time');
+});
+
+test('an open proposal does not hide check-in', async ({ server, openPlayerPage }) => {
+  const { home, away, fixtureId } = await createBookedMatch({ server });
+  await server.runDueWork('2027-01-12T19:50:00Z');
+  await home.callAction('proposeTime', { fixtureId, kickOff: '2027-01-13T20:00:00Z' });
+  await ui.expectButton(await openPlayerPage(away, `/fixtures/${fixtureId}`), 'I’m here');
 });

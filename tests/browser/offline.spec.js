@@ -2,34 +2,34 @@ import { createBookedMatch } from '../support/scenarios.js';
 import { expect, test } from './support/fixtures.js';
 import * as ui from './support/interactions.js';
 
-const VISITS = {
-  async table(page, { tournamentId, home }) {
+const SCREEN_OPENERS = {
+  async openTable(page, { tournamentId, home }) {
     await page.goto(`/tournaments/${tournamentId}`);
     await ui.expectButton(page, new RegExp(`${home.gamerTag}, 0 points`));
   },
-  async schedule(page) {
+  async openSchedule(page) {
     await page.goto('/schedule');
     await ui.expectButton(page, /Tue 12 Jan, 20:00/);
   },
-  async thread(page, { tournamentId }) {
+  async openThread(page, { tournamentId }) {
     await page.goto(`/tournaments/${tournamentId}`);
     await ui.tapTab(page, 'Chat');
     await ui.expectText(page, 'See you Tuesday');
   },
 };
 
-for (const [name, visitScreen] of Object.entries(VISITS)) {
-  test(`the last ${name} shows after repeated cold starts with no connection`, async ({
+for (const [name, openScreen] of Object.entries(SCREEN_OPENERS)) {
+  test(`${name} shows the last data after repeated cold starts with no connection`, async ({
     server,
-    openPhone,
+    openPlayerPage,
   }) => {
     const match = await createBookedMatch({ server });
     await match.away.sendMessage(match.tournamentId, 'See you Tuesday');
-    const page = await openPhone(match.home);
-    await visitScreen(page, match);
+    const page = await openPlayerPage(match.home);
+    await openScreen(page, match);
     await ui.restartWithoutBackend(page);
     for (let startCount = 0; startCount < 2; startCount += 1) {
-      await visitScreen(page, match);
+      await openScreen(page, match);
       await ui.expectText(page, /^Offline$/);
     }
   });
@@ -37,9 +37,9 @@ for (const [name, visitScreen] of Object.entries(VISITS)) {
 
 test('saving availability is disabled offline and enabled on reconnection', async ({
   server,
-  openPhone,
+  openPlayerPage,
 }) => {
-  const page = await openPhone(await server.createPlayer('Painter'), '/availability');
+  const page = await openPlayerPage(await server.createPlayer('Painter'), '/availability');
   await ui.findCheckbox(page, 'Weekday evenings').click();
   await page.context().setOffline(true);
   await ui.expectText(page, 'You need a connection to save.');
@@ -48,9 +48,9 @@ test('saving availability is disabled offline and enabled on reconnection', asyn
   await expect(ui.findButton(page, 'Save')).toBeEnabled();
 });
 
-test('reporting is disabled offline', async ({ server, openPhone }) => {
+test('reporting is disabled offline', async ({ server, openPlayerPage }) => {
   const { home, fixtureId } = await createBookedMatch({ server });
-  const page = await openPhone(home, `/fixtures/${fixtureId}/report`);
+  const page = await openPlayerPage(home, `/fixtures/${fixtureId}/report`);
   await ui.expectButton(page, 'Send report');
   await page.context().setOffline(true);
   await ui.expectText(page, 'You need a connection for this.');

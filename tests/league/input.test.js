@@ -32,6 +32,7 @@ const FIELDS = {
       'Ann😀',
       'Ann\u3164',
       'deleted PLAYER',
+      '\u0301\u0301\u0301',
       7,
     ],
   },

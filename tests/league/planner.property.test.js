@@ -33,10 +33,10 @@ const START_DATES = [
 ];
 const PLAYER_IDS = ['a', 'b', 'c', 'd'];
 
-const integer = (min, max) => fc.integer({ min, max });
+const defineInteger = (min, max) => fc.integer({ min, max });
 
 const slots = fc
-  .array(fc.tuple(integer(0, 335), integer(1, 70)), { maxLength: 6 })
+  .array(fc.tuple(defineInteger(0, 335), defineInteger(1, 70)), { maxLength: 6 })
   .map((blocks) =>
     blocks.flatMap(([first, length]) =>
       range(first, first + length).map((index) => toSlot(index % 336)),
@@ -44,31 +44,35 @@ const slots = fc
   );
 
 function defineInput(now) {
-  const interval = fc.tuple(integer(-3000, 12_000), integer(15, 90)).map(([offset, length]) => ({
-    startAt: now + offset * MINUTE_MS,
-    endAt: now + (offset + length) * MINUTE_MS,
-  }));
+  const interval = fc
+    .tuple(defineInteger(-3000, 12_000), defineInteger(15, 90))
+    .map(([offset, length]) => ({
+      startAt: now + offset * MINUTE_MS,
+      endAt: now + (offset + length) * MINUTE_MS,
+    }));
   const today = toLocalDate(now, 'UTC');
-  const awayRange = fc.tuple(integer(-2, 12), integer(0, 9)).map(([offset, length]) => ({
-    from: addDays(today, offset),
-    to: addDays(today, offset + length),
-  }));
+  const awayRange = fc
+    .tuple(defineInteger(-2, 12), defineInteger(0, 9))
+    .map(([offset, length]) => ({
+      from: addDays(today, offset),
+      to: addDays(today, offset + length),
+    }));
   const player = fc.record({
     timeZone: fc.constantFrom(...TIME_ZONES),
     slots,
     bookings: fc.array(interval, { maxLength: 6 }),
     away: fc.array(awayRange, { maxLength: 2 }),
-    maxPerWeek: fc.option(integer(1, 4), { freq: 2 }),
+    maxPerWeek: fc.option(defineInteger(1, 4), { freq: 2 }),
     breakMinutes: fc.constantFrom(0, 0, 10, 45, 240),
   });
   const tournament = fc.record({
-    createdAt: integer(0, 1),
-    matchMinutes: integer(15, 90),
-    deadlineAt: integer(1, 32).map((dayCount) => now + dayCount * DAY_MS),
+    createdAt: defineInteger(0, 1),
+    matchMinutes: defineInteger(15, 90),
+    deadlineAt: defineInteger(1, 32).map((dayCount) => now + dayCount * DAY_MS),
   });
   const fixture = fc.record({
     tournamentId: fc.constantFrom('first', 'second'),
-    round: integer(1, 3),
+    round: defineInteger(1, 3),
     playerIds: fc.shuffledSubarray(PLAYER_IDS, { minLength: 2, maxLength: 2 }),
     excludedIntervals: fc.array(interval, { maxLength: 2 }),
   });
@@ -88,7 +92,7 @@ function defineInput(now) {
 }
 
 const planningInput = fc
-  .tuple(fc.constantFrom(...START_DATES), integer(0, 10_000))
+  .tuple(fc.constantFrom(...START_DATES), defineInteger(0, 10_000))
   .chain(([date, minutes]) => defineInput(Date.parse(date) + minutes * MINUTE_MS));
 
 test('the planner equals a brute-force reading of the rules', () => {

@@ -50,6 +50,7 @@ const ACCESS_BY_PATH = {
   'images/first': SERVER_ONLY,
   'imageFiles/first_full': SERVER_ONLY,
   'jobs/first': SERVER_ONLY,
+  'joinLocks/owner': SERVER_ONLY,
   'pushReceipts/first': SERVER_ONLY,
   'rateLimits/owner_join_1': SERVER_ONLY,
   'resultLists/league-1_1': SERVER_ONLY,

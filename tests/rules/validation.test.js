@@ -157,3 +157,22 @@ test('only a moderator can list the operator’s abuse reports', async () => {
     isAllowed(getDocs(query(collection(db, 'abuseReports'), where('tournamentId', '==', null))));
   assert.deepEqual([await canList(clients.outsider), await canList(clients.owner)], [true, false]);
 });
+
+test('a suspended account cannot post', async () => {
+  assert.equal(
+    await canCreate(CHAT_MESSAGE, { documents: { 'users/owner': { isSuspended: true } } }),
+    false,
+  );
+});
+
+for (const [role, expected] of [
+  ['owner', true],
+  ['outsider', false],
+]) {
+  test(`listening to member_owner before it exists is ${expected} for the ${role}`, async () => {
+    assert.equal(
+      await isAllowed(getDocs(collection(clients[role], 'conversations/member_owner/messages'))),
+      expected,
+    );
+  });
+}

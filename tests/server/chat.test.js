@@ -12,7 +12,7 @@ async function createConversation() {
   } = league;
   const { conversationId } = await sender.callAction('openConversation', { userId: recipient.id });
   const getUnreadCount = async ({ id }) =>
-    (await server.store.getDocument('unreadCounts', id)).byConversation[conversationId] ?? 0;
+    (await server.store.getDocument('unreadCounts', id))?.byConversation[conversationId] ?? 0;
   const getMessage = (message) =>
     server.store.getDocument(`conversations/${message.conversationId}/messages`, message.messageId);
   return { ...league, sender, recipient, conversationId, getUnreadCount, getMessage };
@@ -133,13 +133,41 @@ test('a moderator can remove a reported direct message', async () => {
   assert.equal((await getMessage(message)).isDeleted, true);
 });
 
-test('a moderator can suspend a reported account', async () => {
+test('a suspended account is refused at once', async () => {
   const { server, sender, recipient } = await createConversation();
-  await server.auth.createUser({ uid: sender.id });
   await recipient.callAction('reportProfile', { userId: sender.id, reason: 'Impersonation' });
   const [{ id: reportId }] = await server.findDocuments('abuseReports');
   await (
     await createModerator(server)
   ).callAction('resolveAbuseReport', { reportId, outcome: 'suspend' });
-  assert.equal((await server.auth.getUser(sender.id)).disabled, true);
+  await assertRefused(sender.callAction('openConversation', { userId: recipient.id }), /suspended/);
+});
+
+test('a report passes to the moderators when its subject becomes an admin', async () => {
+  const { server, sender, recipient, tournamentId, callAsOwner } = await createConversation();
+  await recipient.callAction('reportMessage', {
+    ...(await sender.sendMessage(tournamentId, 'Rude')),
+    reason: 'Abuse',
+  });
+  await callAsOwner('setRole', { userId: sender.id, role: 'admin' });
+  await server.runDueWork();
+  assert.equal((await server.findDocuments('abuseReports'))[0].tournamentId, null);
+});
+
+test('crossed messages each send their push', async () => {
+  const { server, sender, recipient, conversationId } = await createConversation();
+  await sender.sendMessage(conversationId, 'Ready?');
+  await recipient.sendMessage(conversationId, 'Hello');
+  await server.runDueWork();
+  assert.deepEqual(
+    [recipient, sender].flatMap((player) => player.listPushes('message').map(({ body }) => body)),
+    ['Ready?', 'Hello'],
+  );
+});
+
+test('a deleted message is not unread', async () => {
+  const { sender, recipient, conversationId, getUnreadCount } = await createConversation();
+  await sender.sendMessage(conversationId, 'Kept');
+  await sender.callAction('deleteMessage', await sender.sendMessage(conversationId, 'Deleted'));
+  assert.equal(await getUnreadCount(recipient), 1);
 });

@@ -45,7 +45,7 @@ test('after a clock change, the reminder is due at 18:30Z and says 20:00', async
   await server.runDueWork('2027-03-30T18:30Z');
   assert.deepEqual(
     home.listPushes('reminder').map((push) => push.body),
-    ['Kick-off is Tue 30 Mar, 20:00.'],
+    ['Kick-off is Tue 30 Mar, 20:00. Remember to check in.'],
   );
 });
 

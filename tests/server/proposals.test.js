@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import range from 'lodash/range.js';
-import { MINUTE_MS } from '../../league/time.js';
+import { formatKickOff, MINUTE_MS } from '../../league/time.js';
 import { assertFields, assertRefused } from '../support/assertions.js';
 import { NOW, SEED, toIso } from '../support/defaults.js';
 import { assertInvariants } from '../support/invariants.js';
@@ -10,12 +10,18 @@ import { createActiveLeague, createBookedMatch } from '../support/scenarios.js';
 import { TestServer } from '../support/testServer.js';
 
 const BOOKED_AT = Date.parse('2027-01-12T20:00Z');
-const PROPOSED = '2027-01-13T21:00:00.000Z';
+const PROPOSED_KICK_OFF = '2027-01-13T21:00:00.000Z';
 
 async function createProposal() {
   const match = await createBookedMatch();
-  await match.home.callAction('proposeTime', { fixtureId: match.fixtureId, kickOff: PROPOSED });
-  return { ...match, acceptance: { fixtureId: match.fixtureId, kickOff: PROPOSED, accept: true } };
+  await match.home.callAction('proposeTime', {
+    fixtureId: match.fixtureId,
+    kickOff: PROPOSED_KICK_OFF,
+  });
+  return {
+    ...match,
+    acceptance: { fixtureId: match.fixtureId, kickOff: PROPOSED_KICK_OFF, accept: true },
+  };
 }
 
 test('a proposal moves nothing and awaits the opponent', async () => {
@@ -27,7 +33,7 @@ test('an accepted proposal books outside both grids, also when repeated', async 
   const { away, acceptance, getFixture } = await createProposal();
   await away.callAction('answerProposal', acceptance);
   await away.callAction('answerProposal', acceptance);
-  assertFields(await getFixture(), { scheduledAt: Date.parse(PROPOSED), proposal: null });
+  assertFields(await getFixture(), { scheduledAt: Date.parse(PROPOSED_KICK_OFF), proposal: null });
 });
 
 test('the proposer cannot accept', async () => {
@@ -57,7 +63,7 @@ test('clashes are checked again on acceptance', async () => {
   const { owner, home, away, acceptance, findFixture, callAsOwner } = await createProposal();
   await callAsOwner('rescheduleFixture', {
     fixtureId: (await findFixture(owner, home)).id,
-    kickOff: PROPOSED,
+    kickOff: PROPOSED_KICK_OFF,
   });
   await assertRefused(away.callAction('answerProposal', acceptance), /clashes/);
 });
@@ -92,7 +98,7 @@ for (const [kickOff, message] of [
   });
 }
 
-test('in a 20-player league across continents, every blocked fixture has a suggestion that books', async () => {
+test('in a 20-player league across continents, every blocked fixture has a daytime or evening suggestion that books', async () => {
   const random = createRandom(SEED);
   const server = new TestServer();
   const players = await Promise.all(
@@ -109,9 +115,19 @@ test('in a 20-player league across continents, every blocked fixture has a sugge
   for (const { id: fixtureId, playerIds } of blocked) {
     const [proposer, responder] = playerIds.map((id) => players.find((player) => player.id === id));
     const [{ kickOff }] = (await proposer.callAction('suggestTimes', { fixtureId })).suggestions;
+    for (const { timeZone } of await server.store.getDocuments('users', playerIds))
+      assert.doesNotMatch(formatKickOff(kickOff, timeZone), / 0[1-7]:/);
     await proposer.callAction('proposeTime', { fixtureId, kickOff });
     await responder.callAction('answerProposal', { fixtureId, kickOff, accept: true });
   }
   assert.deepEqual(await listBlocked(), []);
   await assertInvariants(server);
+});
+
+test('a proposal made well ahead cannot be accepted within 2 hours of its time', async () => {
+  const { server, home, away, fixtureId } = await createBookedMatch();
+  const input = { fixtureId, kickOff: '2027-01-12T07:00:00Z', accept: true };
+  await home.callAction('proposeTime', input);
+  server.now = Date.parse('2027-01-12T05:00Z');
+  await assertRefused(away.callAction('answerProposal', input), /expired/);
 });

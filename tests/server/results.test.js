@@ -176,3 +176,9 @@ test('a removed adjustment restores the points', async () => {
   });
   assert.equal((await getTable()).rows[0].points, 0);
 });
+
+test('a replay is refused after the deadline', async () => {
+  const { server, fixtureId, callAsOwner } = await createReportedMatch();
+  server.now = Date.parse('2027-04-02');
+  await assertRefused(callAsOwner('rescheduleFixture', { fixtureId }), /deadline has passed/);
+});

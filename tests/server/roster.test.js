@@ -151,3 +151,57 @@ test('handing over makes the old owner an admin', async () => {
     ['admin', 'owner'],
   );
 });
+
+async function leaveAndRejoin({ tournamentId, code }, player) {
+  await player.callAction('leaveTournament', { tournamentId });
+  await player.callAction('joinTournament', { code });
+}
+
+test('rejoining reopens the old fixtures instead of adding more', async () => {
+  const league = await createActiveLeague();
+  await leaveAndRejoin(league, league.players[1]);
+  assert.deepEqual(
+    (await league.listFixtures()).map(({ status }) => status),
+    ['unscheduled'],
+  );
+});
+
+test('rejoining does not undo an admin’s void', async () => {
+  const match = await createBookedMatch();
+  await match.callAsOwner('voidFixture', match.score);
+  await leaveAndRejoin(match, match.home);
+  assert.equal(
+    await match.findFixture(match.home, match.away, { status: 'unscheduled' }),
+    undefined,
+  );
+});
+
+test('a player who left can be kept out', async () => {
+  const {
+    players: [, player],
+    code,
+    tournamentId,
+    callAsOwner,
+  } = await createDraft();
+  await player.callAction('leaveTournament', { tournamentId });
+  await callAsOwner('removeMember', { userId: player.id });
+  await assertRefused(player.callAction('joinTournament', { code }), /were removed/);
+});
+
+test('an admin can enter the result of a player who has left', async () => {
+  const { server, home, score, callAsOwner, getTable } = await createBookedMatch();
+  await callAsOwner('removeMember', { userId: home.id });
+  await callAsOwner('setResult', score);
+  assertFields((await getTable()).rows[0], { userId: home.id, points: 3 });
+  await assertInvariants(server);
+});
+
+test('the opponent is told when a departure cancels a booked match', async () => {
+  const { server, home, away } = await createBookedMatch();
+  await home.callAction('deleteAccount');
+  await server.runDueWork();
+  assert.deepEqual(
+    away.listPushes('proposal').map(({ title }) => title),
+    ['Match cancelled'],
+  );
+});

@@ -50,9 +50,11 @@ test('"already a member" is checked before "tournament full"', async () => {
 
 test('20 players racing for 4 open positions: 4 join and 16 are told it is full', async () => {
   const { server, code } = await createDraft({ playerCount: 1, divisionCapacity: 5 });
-  const racers = await Promise.all(range(20).map((index) => server.createPlayer(`Racer ${index}`)));
+  const joiners = await Promise.all(
+    range(20).map((index) => server.createPlayer(`Racer ${index}`)),
+  );
   const results = await Promise.allSettled(
-    racers.map((racer) => racer.callAction('joinTournament', { code })),
+    joiners.map((joiner) => joiner.callAction('joinTournament', { code })),
   );
   assert.deepEqual(
     results.flatMap((result) => result.reason?.message ?? []),
@@ -72,15 +74,15 @@ test('a regenerated code replaces the old one', async () => {
 
 test('join attempts are limited per hour', async () => {
   const player = await new TestServer().createPlayer('Guesser');
-  const guessCode = () => player.callAction('joinTournament', { code: 'AAAAAA' });
+  const joinWithUnknownCode = () => player.callAction('joinTournament', { code: 'AAAAAA' });
   for (let count = 0; count < RATE_LIMITS.join.maxCount; count += 1)
-    await assertRefused(guessCode(), /code not found/);
-  await assertRefused(guessCode(), {
+    await assertRefused(joinWithUnknownCode(), /code not found/);
+  await assertRefused(joinWithUnknownCode(), {
     code: 'resource-exhausted',
     message: 'Too many attempts. Try again in 60 minutes.',
   });
   player.server.now += HOUR_MS;
-  await assertRefused(guessCode(), /code not found/);
+  await assertRefused(joinWithUnknownCode(), /code not found/);
 });
 
 test('tournaments per player are limited', async () => {
@@ -141,7 +143,7 @@ test('deleting a draft removes all of its documents', async () => {
   await server.runDueWork();
   assert.deepEqual(
     (await server.store.db.listCollections()).map(({ id }) => id),
-    ['calendars', 'gamerTags', 'rateLimits', 'users'],
+    ['calendars', 'gamerTags', 'joinLocks', 'rateLimits', 'users'],
   );
 });
 

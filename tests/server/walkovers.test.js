@@ -3,49 +3,56 @@ import { test } from 'node:test';
 import { assertFields, assertRefused } from '../support/assertions.js';
 import { createBookedMatch } from '../support/scenarios.js';
 
-/** The 20:00 match, with `callAt(time, player, action)` for its evening. */
+/** The 20:00 match, with `callActionAt(time, player, action)` for its evening. */
 async function createMatchDay() {
   const match = await createBookedMatch();
-  const callAt = (time, player, action) => {
+  const callActionAt = (time, player, action) => {
     match.server.now = Date.parse(`2027-01-12T${time}Z`);
     return player.callAction(action, { fixtureId: match.fixtureId });
   };
-  return { ...match, callAt };
+  return { ...match, callActionAt };
 }
 
 async function createClaimedWalkover() {
   const match = await createMatchDay();
-  await match.callAt('19:55', match.away, 'checkIn');
-  await match.callAt('20:15', match.away, 'claimWalkover');
+  await match.callActionAt('19:55', match.away, 'checkIn');
+  await match.callActionAt('20:15', match.away, 'claimWalkover');
   return match;
 }
 
 test('check-in is refused more than 15 minutes early', async () => {
-  const { home, callAt } = await createMatchDay();
-  await assertRefused(callAt('19:44', home, 'checkIn'), /opens 15 minutes before/);
+  const { home, callActionAt } = await createMatchDay();
+  await assertRefused(callActionAt('19:44', home, 'checkIn'), /opens 15 minutes before/);
 });
 
-test('check-in is refused after the match time', async () => {
-  const { home, callAt } = await createMatchDay();
-  await assertRefused(callAt('20:30', home, 'checkIn'), /closed/);
+test('check-in closes 15 minutes after kick-off', async () => {
+  const { home, callActionAt } = await createMatchDay();
+  await assertRefused(callActionAt('20:15', home, 'checkIn'), /closed/);
+});
+
+test('a player who asked to move the match cannot claim', async () => {
+  const { home, fixtureId, callActionAt } = await createMatchDay();
+  await callActionAt('19:50', home, 'checkIn');
+  await home.callAction('proposeTime', { fixtureId, kickOff: '2027-01-13T20:00:00Z' });
+  await assertRefused(callActionAt('20:15', home, 'claimWalkover'), /asked to move/);
 });
 
 test('a claim is refused before 15 minutes have passed', async () => {
-  const { home, callAt } = await createMatchDay();
-  await callAt('20:00', home, 'checkIn');
-  await assertRefused(callAt('20:14', home, 'claimWalkover'), /15 minutes after/);
+  const { home, callActionAt } = await createMatchDay();
+  await callActionAt('20:00', home, 'checkIn');
+  await assertRefused(callActionAt('20:14', home, 'claimWalkover'), /15 minutes after/);
 });
 
 test('a claim is refused without a check-in', async () => {
-  const { home, callAt } = await createMatchDay();
-  await assertRefused(callAt('20:15', home, 'claimWalkover'), /who checked in/);
+  const { home, callActionAt } = await createMatchDay();
+  await assertRefused(callActionAt('20:15', home, 'claimWalkover'), /who checked in/);
 });
 
 test('a claim is refused against an opponent who checked in', async () => {
-  const { home, away, callAt } = await createMatchDay();
-  await callAt('20:00', home, 'checkIn');
-  await callAt('20:10', away, 'checkIn');
-  await assertRefused(callAt('20:15', home, 'claimWalkover'), /opponent checked in/);
+  const { home, away, callActionAt } = await createMatchDay();
+  await callActionAt('20:00', home, 'checkIn');
+  await callActionAt('20:10', away, 'checkIn');
+  await assertRefused(callActionAt('20:15', home, 'claimWalkover'), /opponent checked in/);
 });
 
 test('a claim is a 3–0 report', async () => {
@@ -71,7 +78,7 @@ test('a concession is 3–0 in the table and marked', async () => {
     userId: home.id,
     goalsFor: 3,
     points: 3,
-    walkoverCount: 1,
+    walkoverWinCount: 1,
   });
 });
 
@@ -82,8 +89,8 @@ test('walkover goals are left out of personal statistics', async () => {
 });
 
 test('a new time clears the check-ins', async () => {
-  const { home, fixtureId, callAt, callAsOwner, getFixture } = await createMatchDay();
-  await callAt('20:00', home, 'checkIn');
+  const { home, fixtureId, callActionAt, callAsOwner, getFixture } = await createMatchDay();
+  await callActionAt('20:00', home, 'checkIn');
   await callAsOwner('rescheduleFixture', { fixtureId, kickOff: '2027-01-13T20:00:00Z' });
   assert.deepEqual((await getFixture()).checkedInIds, []);
 });

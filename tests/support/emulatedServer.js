@@ -1,11 +1,15 @@
 import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
+import { setTimeout as waitFor } from 'node:timers/promises';
 import { signUpPlayer } from '../../dev/demo/playerClient.js';
 import { drawScreenshot } from '../../dev/demo/sampleData.js';
 import { PROJECT_ID } from '../../dev/emulatorConfig.js';
 import { runScheduledWork, setServerClock } from '../../dev/launcher/controls.js';
 import { LONDON } from './defaults.js';
 import { TestServer } from './testServer.js';
+
+const POLL_INTERVAL_MS = 50;
+const JOB_TIMEOUT_MS = 30_000;
 
 /** A login that is unique within the emulators. `name` has at most 12 characters. */
 export function createLogin(name, timeZone = LONDON) {
@@ -41,7 +45,15 @@ export class EmulatedServer extends TestServer {
       this.now = Date.parse(isoInstant);
       await setServerClock(isoInstant);
     }
+    await this.waitForJobs();
     assert.deepEqual(await runScheduledWork(), { errors: [] });
+  }
+
+  /** A run that overlaps a job's trigger is correct, but costs the emulator a 3-second lock timeout. */
+  async waitForJobs() {
+    const timeout = AbortSignal.timeout(JOB_TIMEOUT_MS);
+    while (!timeout.aborted && (await this.findDocuments('jobs')).some((job) => !job.isDelayed))
+      await waitFor(POLL_INTERVAL_MS);
   }
 
   closePlayers() {

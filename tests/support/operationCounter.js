@@ -15,7 +15,9 @@ export async function countOperations({ store: { db } }, operation) {
     counts.reads += body.documents?.length ?? 1;
     let documentCount = 0;
     return stream.on('data', (response) => {
-      if (response.document && (documentCount += 1) > 1) counts.reads += 1;
+      if (!response.document) return;
+      documentCount += 1;
+      if (documentCount > 1) counts.reads += 1;
     });
   };
 

@@ -20,6 +20,7 @@ export function createPlanningInput({
     tournamentId: 'league',
     round: 1,
     excludedIntervals: [],
+    history: [],
     ...pairing,
   }));
   const league = {

@@ -12,7 +12,7 @@ import { TestServer } from './testServer.js';
 
 const TIME_ZONES = ['Europe/London', 'Europe/London', 'Europe/Berlin', 'Asia/Kolkata'];
 
-async function createWorld(random) {
+async function createScenario(random) {
   const server = new TestServer();
   const players = [];
   for (const index of range(12)) {
@@ -214,22 +214,22 @@ async function assertAlerts(server, previousState, state) {
 /** Runs `actionCount` seeded operations, each followed by the 5-minute run and every invariant. */
 export async function runRandomActions(seed, actionCount) {
   const random = createRandom(seed);
-  const world = await createWorld(random);
+  const scenario = await createScenario(random);
   const alertIds = [];
-  let state = await assertInvariants(world.server);
+  let state = await assertInvariants(scenario.server);
   let refusedCount = 0;
   for (let index = 0; index < actionCount; index += 1) {
     try {
-      await random.pickItem(listOperations(world, state, random))();
+      await random.pickItem(listOperations(scenario, state, random))();
     } catch (error) {
       if (!(error instanceof RuleViolation)) throw error;
       refusedCount += 1;
     }
-    await world.server.runDueWork();
+    await scenario.server.runDueWork();
     const previousState = state;
-    state = await assertInvariants(world.server);
-    alertIds.push(...(await assertAlerts(world.server, previousState, state)));
-    world.server.now += 1;
+    state = await assertInvariants(scenario.server);
+    alertIds.push(...(await assertAlerts(scenario.server, previousState, state)));
+    scenario.server.now += 1;
   }
   assert.equal(new Set(alertIds).size, alertIds.length);
   return { appliedCount: actionCount - refusedCount, refusedCount };

@@ -5,9 +5,9 @@ import moment from 'moment-timezone';
 
 // The scheduling rules by brute force. It shares no code with league/scheduling.
 
-const MINUTE = 60_000;
-const QUARTER = 15 * MINUTE;
-const HORIZON = 14 * 24 * 60 * MINUTE;
+const MINUTE_MS = 60_000;
+const QUARTER_MS = 15 * MINUTE_MS;
+const HORIZON_MS = 14 * 24 * 60 * MINUTE_MS;
 
 const getLocalTime = memoize(
   (instant, timeZone) => {
@@ -37,10 +37,10 @@ function canPlay(player, startAt, endAt) {
       (booking) =>
         getLocalTime(booking.startAt, timeZone)[unit] === getLocalTime(startAt, timeZone)[unit],
     ).length;
-  const dates = range(startAt, endAt, QUARTER).map(
+  const dates = range(startAt, endAt, QUARTER_MS).map(
     (instant) => getLocalTime(instant, timeZone).date,
   );
-  const breakMs = breakMinutes * MINUTE;
+  const breakMs = breakMinutes * MINUTE_MS;
   return (
     countSame('date') < 2 &&
     countSame('week') < (maxPerWeek ?? Infinity) &&
@@ -54,16 +54,16 @@ function canPlay(player, startAt, endAt) {
 function decideFixture(fixture, { matchMinutes, deadlineAt }, players, { now, searchEndAt }) {
   if (players.some((player) => player.slots.length === 0))
     return { blockedReason: 'no-availability' };
-  const duration = matchMinutes * MINUTE;
+  const duration = matchMinutes * MINUTE_MS;
   let blockedReason = 'no-shared-time';
   for (
-    let startAt = Math.ceil((now + 120 * MINUTE) / QUARTER) * QUARTER;
+    let startAt = Math.ceil((now + 120 * MINUTE_MS) / QUARTER_MS) * QUARTER_MS;
     startAt + duration <= searchEndAt;
-    startAt += QUARTER
+    startAt += QUARTER_MS
   ) {
     const endAt = startAt + duration;
     if (
-      !range(startAt, endAt, QUARTER).every((instant) =>
+      !range(startAt, endAt, QUARTER_MS).every((instant) =>
         players.every((player) => isPainted(player, instant)),
       )
     )
@@ -78,7 +78,7 @@ function decideFixture(fixture, { matchMinutes, deadlineAt }, players, { now, se
       !players.every((player) => canPlay(player, startAt, endAt))
     )
       continue;
-    if (endAt > now + HORIZON) return { nextPlanAt: endAt - HORIZON };
+    if (endAt > now + HORIZON_MS) return { nextPlanAt: endAt - HORIZON_MS };
     for (const player of players) player.bookings.push({ startAt, endAt });
     return { scheduledAt: startAt };
   }
@@ -88,7 +88,7 @@ function decideFixture(fixture, { matchMinutes, deadlineAt }, players, { now, se
 export function planByBruteForce({ fixtures, tournamentsById, playersById, now }) {
   const players = structuredClone(playersById);
   const searchEndAt = Math.max(
-    now + HORIZON,
+    now + HORIZON_MS,
     ...Object.values(tournamentsById).map((tournament) => tournament.deadlineAt),
   );
   return sortBy(

@@ -7,7 +7,7 @@ import { LOOPBACK_HOST, PORTS } from '../../dev/emulatorConfig.js';
 import { dispatchAction } from '../../functions/api/actions.js';
 import { handleMessageCreate } from '../../functions/chat/conversations.js';
 import { runDueWork } from '../../functions/jobs/dueWork.js';
-import { TASK_HANDLERS } from '../../functions/jobs/tasks.js';
+import { handleJobCreate } from '../../functions/jobs/tasks.js';
 import { handleAvailabilityWrite } from '../../functions/scheduler/availabilityTrigger.js';
 import { DocumentStore } from '../../functions/store/documentStore.js';
 import { LONDON, NOW } from './defaults.js';
@@ -53,12 +53,13 @@ class TestPlayer {
 
   async writeMessage(conversationId, body) {
     const id = generateId();
+    this.server.now += 1;
     const message = {
       conversationId,
       clientId: id,
       senderId: this.id,
       body,
-      createdAt: (this.server.now += 1),
+      createdAt: this.server.now,
     };
     await this.server.store.mergeFields(`conversations/${conversationId}/messages`, id, message);
     return { ...message, id };
@@ -100,6 +101,11 @@ export class TestServer {
     const app = initializeApp({ projectId }, randomUUID());
     this.auth = getAuth(app);
     this.store = new DocumentStore(getFirestore(app), this.clock);
+    // A second client keeps a test's own queries out of countOperations.
+    this.inspectionStore = new DocumentStore(
+      getFirestore(initializeApp({ projectId }, randomUUID())),
+      this.clock,
+    );
   }
 
   createAccount(gamerTag, id) {
@@ -121,18 +127,14 @@ export class TestServer {
 
   /** Runs stored jobs, and the jobs that those create, as their trigger would. */
   async deliverJobTriggers() {
-    // listDocuments keeps this polling out of countOperations.
-    const references = await this.store.db.collection('jobs').listDocuments();
-    if (references.length === 0) return;
-    await TASK_HANDLERS.runStoredJobs(
-      this,
-      references.map(({ id }) => id),
-    );
+    const jobs = (await this.findDocuments('jobs')).filter((job) => !job.isDelayed);
+    if (jobs.length === 0) return;
+    for (const job of jobs) await handleJobCreate(this, job);
     await this.deliverJobTriggers();
   }
 
   findDocuments(collection, fields = {}) {
-    return this.store.findDocuments({
+    return this.inspectionStore.findDocuments({
       collection,
       where: Object.entries(fields).map(([field, value]) => [field, '==', value]),
     });

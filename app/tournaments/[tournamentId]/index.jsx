@@ -9,8 +9,12 @@ import { describeTournamentStatus } from '../../../utils/tournamentText';
 
 export default function TournamentHomeScreen() {
   const result = useTournament(useLocalSearchParams().tournamentId);
-  const [selectedTab, setSelectedTab] = useState('Table');
   const tournament = result.data;
+  // Each season opens on its table.
+  const [tabsBySeason, setTabsBySeason] = useState({});
+  const seasonNumber = tournament?.seasonNumber;
+const selectedTab = tabsBySeason[seasonNumber] ?? 'Table';
+  const setSelectedTab = (tab) => setTabsBySeason({ [seasonNumber]: tab });
   const headerProps = tournament && {
     title: tournament.name,
     subtitle: `${describeTournamentStatus(tournament).label} · ${tournament.gameTitle}`,

@@ -32,8 +32,9 @@ export const reads = {
   fetchData: async (_, spec) => readData(spec),
   fetchCount: async (_, spec) => readData(spec).length,
   subscribeToData(_, spec, onData) {
-    onData({ data: readData(spec), isFromCache: false });
-    return () => {};
+    // Asynchronous, so that every screen renders its loading state first.
+    const timer = setTimeout(() => onData({ data: readData(spec), isFromCache: false }), 50);
+    return () => clearTimeout(timer);
   },
 };
 

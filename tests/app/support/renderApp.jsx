@@ -5,7 +5,12 @@ import { NOW } from '../../support/defaults';
 import { backend } from './fakeBackend';
 import { SAMPLE_DOCUMENTS } from './sampleDocuments';
 
-export const flushUpdates = () => act(() => jest.advanceTimersByTimeAsync(100));
+/** The longest chain of queries that each wait for the previous one's data. */
+const MAX_QUERY_DEPTH = 6;
+
+async function flushUpdates() {
+  for (let depth = 0; depth < MAX_QUERY_DEPTH; depth += 1) await act(() => jest.advanceTimersByTimeAsync(100));
+}
 
 /** Renders the real routes with the phone's real PushService. */
 export async function renderApp(initialUrl, { isSignedIn = true } = {}) {
@@ -30,7 +35,6 @@ export async function renderApp(initialUrl, { isSignedIn = true } = {}) {
     initialUrl,
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
   });
-  await flushUpdates();
   await flushUpdates();
 }
 

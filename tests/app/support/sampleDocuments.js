@@ -3,7 +3,7 @@ import { markScheduled } from '../../../league/fixtures/stateChanges';
 import { assignZones, buildRows } from '../../../league/standings';
 import { LONDON, NOW, TOURNAMENT_SETTINGS } from '../../support/defaults';
 
-const gamerTagsById = { viewer: 'Viewer', rival: 'Rival' };
+const gamerTagsById = { viewer: 'Viewer', opponent: 'Opponent' };
 const memberIds = Object.keys(gamerTagsById);
 
 const tournament = {
@@ -18,7 +18,7 @@ const tournament = {
   memberIds,
 };
 
-const pairing = { homeId: 'viewer', awayId: 'rival', round: 1, leg: 1 };
+const pairing = { homeId: 'viewer', awayId: 'opponent', round: 1, leg: 1 };
 const fixture = markScheduled(
   createFixture({ tournament, divisionId: 'league-1', pairing, gamerTagsById }),
   Date.parse('2027-01-12T20:00Z'),
@@ -33,7 +33,7 @@ const message = {
   id: 'first',
   clientId: 'first',
   conversationId: 'direct',
-  senderId: 'rival',
+  senderId: 'opponent',
   body: 'Ready?',
   createdAt: NOW,
 };

@@ -9,7 +9,10 @@ jest.mock('react-native-view-shot', () => ({
   captureRef: jest.fn(async () => 'file:///table.png'),
 }));
 jest.mock('expo-crypto', () => require('node:crypto'));
-jest.mock('expo-network', () => ({ useNetworkState: () => ({ isConnected: true }) }));
+jest.mock('expo-network', () => ({
+  getNetworkStateAsync: async () => ({ isConnected: true }),
+  addNetworkStateListener: () => ({ remove() {} }),
+}));
 jest.mock('expo-localization', () => ({
   getCalendars: jest.fn(() => [{ timeZone: 'Europe/London' }]),
 }));

@@ -17,22 +17,22 @@ export const test = baseTest.extend({
     await server.closePlayers();
   },
 
-  /** `openPhone(player?, path?)` opens a separate browser profile. Any console warning fails the test. */
-  async openPhone({ browser, server }, provide) {
+  /** `openPlayerPage(player?, path?)` opens a separate browser profile. Any console warning fails the test. */
+  async openPlayerPage({ browser, server }, provide) {
     const contexts = [];
-    const problems = [];
+    const consoleErrors = [];
     await provide(async (player, path) => {
       const context = await browser.newContext({ ...PHONE_CONTEXT, reducedMotion: 'reduce' });
       contexts.push(context);
       await context.clock.setSystemTime(server.now);
       const page = await context.newPage();
-      page.on('pageerror', (error) => problems.push(error.stack));
+      page.on('pageerror', (error) => consoleErrors.push(error.stack));
       page.on('console', (message) => {
         if (
           ['warning', 'error'].includes(message.type()) &&
           !EXPECTED_CONSOLE_OUTPUT.test(message.text())
         )
-          problems.push(message.text());
+          consoleErrors.push(message.text());
       });
       if (player) {
         await page.goto('/sign-in');
@@ -42,7 +42,7 @@ export const test = baseTest.extend({
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
-    expect(problems).toEqual([]);
+    expect(consoleErrors).toEqual([]);
   },
 });
 

@@ -1,7 +1,7 @@
 import { createBookedMatch } from '../../support/scenarios.js';
 
 /** A league with 20-character tags and a 40-character name, and a viewer who owns it. */
-export async function createTourWorld(server) {
+export async function createLongNameScenario(server) {
   const players = [];
   for (const name of ['WWWWWWWWWWWW', 'Long_Tag_For', 'A Third Tag '])
     players.push(await server.createPlayer(name));
@@ -13,7 +13,7 @@ export async function createTourWorld(server) {
   });
   const {
     home: viewer,
-    away: rival,
+    away: opponent,
     owner,
     tournamentId,
     callAsOwner,
@@ -21,24 +21,24 @@ export async function createTourWorld(server) {
     setWinner,
   } = match;
   await setWinner(viewer, owner);
-  const { id: reportedId } = await findFixture(viewer, rival, { leg: 2 });
-  await rival.callAction('reportResult', {
+  const { id: reportedId } = await findFixture(viewer, opponent, { leg: 2 });
+  await opponent.callAction('reportResult', {
     fixtureId: reportedId,
     homeGoals: 12,
     awayGoals: 10,
-    imageIds: [await rival.createImage()],
+    imageIds: [await opponent.createImage()],
   });
   await callAsOwner('transferOwnership', { userId: viewer.id });
-  const { conversationId } = await rival.callAction('openConversation', { userId: viewer.id });
-  await rival.sendMessage(conversationId, `A long word: ${'x'.repeat(80)}`);
-  await Promise.all([viewer.followPlayer(rival.id), rival.followPlayer(viewer.id)]);
+  const { conversationId } = await opponent.callAction('openConversation', { userId: viewer.id });
+  await opponent.sendMessage(conversationId, `A long word: ${'x'.repeat(80)}`);
+  await Promise.all([viewer.followPlayer(opponent.id), opponent.followPlayer(viewer.id)]);
   await server.store.mergeFields('moderators', viewer.id, {});
-  await owner.callAction('reportProfile', { userId: rival.id, reason: 'Impersonation' });
+  await owner.callAction('reportProfile', { userId: opponent.id, reason: 'Impersonation' });
 
   const getRouteParams = (route) => ({
     tournamentId,
     conversationId,
-    userId: rival.id,
+    userId: opponent.id,
     code: match.code,
     fixtureId: /(dispute|\])$/.test(route) ? reportedId : match.fixtureId,
   });
