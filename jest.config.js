@@ -1,6 +1,15 @@
-const TRANSFORMED_PACKAGES = ['@?react-native', '@?expo', '@react-navigation', '@?firebase', 'twrnc'];
+const TRANSFORMED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@?firebase',
+  'twrnc',
+];
 
-const defineTransform = (caller) => ['babel-jest', { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', ...caller } }];
+const defineTransform = (caller) => [
+  'babel-jest',
+  { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', ...caller } },
+];
 
 const defineProject = (platform) => ({
   displayName: platform,
@@ -10,7 +19,10 @@ const defineProject = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/tests/app/support/setup.js'],
   transform: {
     // As in a Metro build, the React Compiler applies to the app's own components only.
-    '^(?!.*/node_modules/).*(\\.jsx|/hooks/.*)$': defineTransform({ platform, supportsReactCompiler: true }),
+    '^(?!.*/node_modules/).*(\\.jsx|/hooks/.*)$': defineTransform({
+      platform,
+      supportsReactCompiler: true,
+    }),
     '\\.[jt]sx?$|\\.mjs$': defineTransform({ platform }),
   },
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],

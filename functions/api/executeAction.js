@@ -19,11 +19,12 @@ export async function executeAction(backend, action, { auth, data }) {
   const input = parseInput(schema, data);
   const [user] = await Promise.all([
     requiresProfile ? loadProfile(backend.store, auth.uid) : { id: auth.uid },
-    enforceRateLimit(backend.store, {
-      userId: auth.uid,
-      bucket: rateLimit,
-      now: backend.clock.getNow(),
-    }),
+    rateLimit &&
+      enforceRateLimit(backend.store, {
+        userId: auth.uid,
+        bucket: rateLimit,
+        now: backend.clock.getNow(),
+      }),
   ]);
   return (await execute({ backend, user, input, token: auth.token })) ?? {};
 }

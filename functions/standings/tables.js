@@ -49,6 +49,13 @@ export function createTable(transaction, tournament, division, entrants) {
   });
 }
 
+/** The documents that updateTable reads. */
+export function listTablePaths({ divisionId, seasonNumber }) {
+  return ['standings', 'resultLists'].map(
+    (collection) => `${collection}/${getStandingsId(divisionId, seasonNumber)}`,
+  );
+}
+
 /**
  * Rebuilds a division's current table. `getChanges` receives the table with its `entrants` and
  * `results`, and returns the fields to replace.

@@ -32,12 +32,18 @@ export class Transaction extends DocumentReader {
   }
 
   async getDocuments(collection, ids) {
-    const getEntry = (id) => this.#entriesByPath.get(`${collection}/${id}`);
-    await super.getDocuments(
-      collection,
-      [...new Set(ids)].filter((id) => !getEntry(id)),
-    );
-    return ids.map((id) => getEntry(id).current);
+    const paths = ids.map((id) => `${collection}/${id}`);
+    await this.prefetch(paths);
+    return paths.map((path) => this.#entriesByPath.get(path).current);
+  }
+
+  /** Reads documents of any collections into the cache, in one round trip. */
+  async prefetch(paths) {
+    const references = [...new Set(paths)]
+      .filter((path) => !this.#entriesByPath.has(path))
+      .map((path) => this.db.doc(path));
+    if (references.length === 0) return;
+    for (const snapshot of await this.source.getAll(...references)) this.readSnapshot(snapshot);
   }
 
   /** Stores the whole `document`. If it was read first, only its changed fields are written. */

@@ -1,7 +1,8 @@
 import sortedIndex from 'lodash/sortedIndex.js';
 import moment from 'moment-timezone';
 import { DAY_MS, MINUTE_MS } from '../time.js';
-import { SLOT_MINUTES } from './availability.js';
+import { SLOT_MINUTES, toSlotIndex } from './availability.js';
+import { IntervalList } from './intervals.js';
 
 // A day number counts local calendar days from Thursday 1970-01-01.
 const EPOCH_WEEKDAY = 4;
@@ -27,25 +28,13 @@ export function listOffsetPeriods(timeZone, range) {
   return periods;
 }
 
-function appendInterval(intervals, startAt, endAt) {
-  if (startAt >= endAt) return;
-  const last = intervals[intervals.length - 1];
-  if (last && last.endAt >= startAt) last.endAt = endAt;
-  else intervals.push({ startAt, endAt });
-}
-
-/** For each weekday, the merged slots as intervals in ms from local midnight. */
-function mergeSlotsByWeekday(slots) {
-  const intervalsByWeekday = Array.from({ length: 7 }, () => []);
-  const sortedSlots = [...slots].sort((first, second) => first.startMinute - second.startMinute);
-  for (const { weekday, startMinute } of sortedSlots) {
-    appendInterval(
-      intervalsByWeekday[weekday],
-      startMinute * MINUTE_MS,
-      (startMinute + SLOT_MINUTES) * MINUTE_MS,
-    );
-  }
-  return intervalsByWeekday;
+/** The merged slots, in ms from local Sunday 00:00. */
+function mergeSlots(slots) {
+  const slotMs = SLOT_MINUTES * MINUTE_MS;
+  const week = new IntervalList();
+  for (const slotIndex of Uint16Array.from(slots.map(toSlotIndex)).sort())
+    week.append(slotIndex * slotMs, (slotIndex + 1) * slotMs);
+  return week;
 }
 
 /**
@@ -53,20 +42,18 @@ function mergeSlotsByWeekday(slots) {
  * drops a skipped hour and emits a repeated hour twice.
  */
 export function expandSlots(slots, offsetPeriods, range) {
-  const intervalsByWeekday = mergeSlotsByWeekday(slots);
-  const intervals = [];
+  const week = mergeSlots(slots);
+  const intervals = new IntervalList();
   for (const period of offsetPeriods) {
     const startAt = Math.max(period.startAt, range.startAt);
     const endAt = Math.min(period.endAt, range.endAt);
     const firstDay = Math.floor((startAt + period.offsetMs) / DAY_MS);
-    const lastDay = Math.floor((endAt + period.offsetMs) / DAY_MS);
-    for (let day = firstDay; day <= lastDay; day += 1) {
-      const midnightAt = day * DAY_MS - period.offsetMs;
-      for (const local of intervalsByWeekday[getWeekday(day)]) {
-        appendInterval(
-          intervals,
-          Math.max(midnightAt + local.startAt, startAt),
-          Math.min(midnightAt + local.endAt, endAt),
+    const firstSundayAt = (firstDay - getWeekday(firstDay)) * DAY_MS - period.offsetMs;
+    for (let sundayAt = firstSundayAt; sundayAt < endAt; sundayAt += 7 * DAY_MS) {
+      for (let index = 0; index < week.starts.length; index += 1) {
+        intervals.append(
+          Math.max(sundayAt + week.starts[index], startAt),
+          Math.min(sundayAt + week.ends[index], endAt),
         );
       }
     }

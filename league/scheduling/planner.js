@@ -48,15 +48,15 @@ function findKickOffWithin(constraints, intervalStartAt, intervalEndAt) {
   return null;
 }
 
-/** Conflict-free kick-offs within `intervals`, up to one horizon after the first of them. */
-export function listKickOffs(constraints, intervals) {
+/** Conflict-free kick-offs within an IntervalList, up to one horizon after the first of them. */
+export function listKickOffs(constraints, { starts, ends }) {
   const kickOffs = [];
-  for (const interval of intervals) {
-    let kickOffAt = findKickOffWithin(constraints, interval.startAt, interval.endAt);
+  for (const [index, startAt] of starts.entries()) {
+    let kickOffAt = findKickOffWithin(constraints, startAt, ends[index]);
     while (kickOffAt !== null) {
       if (kickOffs.length > 0 && kickOffAt > kickOffs[0] + BOOKING_HORIZON_MS) return kickOffs;
       kickOffs.push(kickOffAt);
-      kickOffAt = findKickOffWithin(constraints, kickOffAt + KICK_OFF_STEP_MS, interval.endAt);
+      kickOffAt = findKickOffWithin(constraints, kickOffAt + KICK_OFF_STEP_MS, ends[index]);
     }
   }
   return kickOffs;
@@ -79,16 +79,19 @@ function searchKickOff(constraints) {
   return { blockedReason: hasSharedWindow ? 'no-room' : 'no-shared-time' };
 }
 
+function createDecision(fixture, { scheduledAt = null, nextPlanAt = null, blockedReason = null }) {
+  return { fixture, scheduledAt, nextPlanAt, blockedReason };
+}
+
 function planFixture(fixture, constraints, now) {
-  const decision = { fixture, scheduledAt: null, nextPlanAt: null, blockedReason: null };
   const { kickOffAt, blockedReason } = searchKickOff(constraints);
-  if (blockedReason) return { ...decision, blockedReason };
+  if (blockedReason) return createDecision(fixture, { blockedReason });
   const endAt = kickOffAt + constraints.durationMs;
   if (endAt > now + BOOKING_HORIZON_MS)
-    return { ...decision, nextPlanAt: endAt - BOOKING_HORIZON_MS };
+    return createDecision(fixture, { nextPlanAt: endAt - BOOKING_HORIZON_MS });
   constraints.homeSchedule.addBooking(kickOffAt, endAt);
   constraints.awaySchedule.addBooking(kickOffAt, endAt);
-  return { ...decision, scheduledAt: kickOffAt };
+  return createDecision(fixture, { scheduledAt: kickOffAt });
 }
 
 /**

@@ -1,10 +1,11 @@
 import mapValues from 'lodash/mapValues.js';
 import minBy from 'lodash/minBy.js';
 import sortBy from 'lodash/sortBy.js';
-import sortedIndexBy from 'lodash/sortedIndexBy.js';
+import sortedIndex from 'lodash/sortedIndex.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { getOpponentId } from '../outcomes.js';
 import { MINUTE_MS } from '../time.js';
+import { IntervalList } from './intervals.js';
 import { createSchedules, getConstraints, listKickOffs, MIN_NOTICE_MS } from './planner.js';
 import { createTimeOfDayMeasure } from './timeOfDay.js';
 
@@ -15,11 +16,12 @@ const MAX_EXTENSION_MINUTES = 120;
 const NIGHT_COST = 10_000;
 
 /** The smallest extension of one free interval that would contain the match. */
-function measureExtension({ freeIntervals }, startAt, endAt) {
-  const nextIndex = sortedIndexBy(freeIntervals, { startAt }, 'startAt');
-  const extensions = freeIntervals.slice(Math.max(0, nextIndex - 1), nextIndex + 1).map((free) => {
-    const earlierMs = Math.max(0, free.startAt - startAt);
-    const laterMs = Math.max(0, endAt - free.endAt);
+function measureExtension({ freeIntervals: { starts, ends } }, startAt, endAt) {
+  const nextIndex = sortedIndex(starts, startAt);
+  const neighbourIndexes = [nextIndex - 1, nextIndex].filter((index) => index in starts);
+  const extensions = neighbourIndexes.map((index) => {
+    const earlierMs = Math.max(0, starts[index] - startAt);
+    const laterMs = Math.max(0, endAt - ends[index]);
     return {
       type: earlierMs > laterMs ? 'earlier' : 'later',
       minutes: Math.ceil((earlierMs + laterMs) / MINUTE_MS),
@@ -64,9 +66,8 @@ function rankKickOffs({ fixture, tournament, userId, now }, playersById) {
       (time) => time && Math.abs(time - kickOffAt) < MIN_NOTICE_MS,
     );
 
-  const candidates = listKickOffs(constraints, [
-    { startAt: now + MIN_NOTICE_MS, endAt: tournament.deadlineAt },
-  ])
+  const searchIntervals = new IntervalList().append(now + MIN_NOTICE_MS, tournament.deadlineAt);
+  const candidates = listKickOffs(constraints, searchIntervals)
     .filter((kickOffAt) => !isNearRejectedTime(kickOffAt))
     .map((kickOffAt) => ({
       kickOffAt,

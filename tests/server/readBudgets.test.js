@@ -5,7 +5,7 @@ import { createBookedMatch, createReportedMatch } from '../support/scenarios.js'
 
 test('a run with nothing due takes 9 reads', async () => {
   const { server } = await createBookedMatch();
-await server.deliverJobTriggers();
+  await server.deliverJobTriggers();
   assert.deepEqual(await countOperations(server, () => server.runDueWork()), {
     reads: 9,
     writes: 0,

@@ -13,7 +13,7 @@ export default function TournamentHomeScreen() {
   // Each season opens on its table.
   const [tabsBySeason, setTabsBySeason] = useState({});
   const seasonNumber = tournament?.seasonNumber;
-const selectedTab = tabsBySeason[seasonNumber] ?? 'Table';
+  const selectedTab = tabsBySeason[seasonNumber] ?? 'Table';
   const setSelectedTab = (tab) => setTabsBySeason({ [seasonNumber]: tab });
   const headerProps = tournament && {
     title: tournament.name,

@@ -9,7 +9,8 @@ import { SAMPLE_DOCUMENTS } from './sampleDocuments';
 const MAX_QUERY_DEPTH = 6;
 
 async function flushUpdates() {
-  for (let depth = 0; depth < MAX_QUERY_DEPTH; depth += 1) await act(() => jest.advanceTimersByTimeAsync(100));
+  for (let depth = 0; depth < MAX_QUERY_DEPTH; depth += 1)
+    await act(() => jest.advanceTimersByTimeAsync(100));
 }
 
 /** Renders the real routes with the phone's real PushService. */
