@@ -1,8 +1,13 @@
+import { useIsMutating } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useServices } from '../context/services';
 import { saveImage } from '../firebase/actions';
 import { choosePhotos, requestPhotoAccess, shrinkPhoto } from '../utils/photos';
 import { useRequest } from './useRequest';
+
+const UPLOAD_KEY = ['imageUpload'];
+
+export const useIsUploading = () => useIsMutating({ mutationKey: UPLOAD_KEY }) > 0;
 
 /**
  * `run(maxCount)` asks for photo access, opens the picker and uploads the selection.
@@ -26,5 +31,8 @@ export function useImageUpload(onUploaded) {
     await Promise.all(uploads);
   }
 
-  return { ...useRequest(uploadSelection, { onError: null }), isAccessDenied };
+  return {
+    ...useRequest(uploadSelection, { mutationKey: UPLOAD_KEY, onError: null }),
+    isAccessDenied,
+  };
 }

@@ -9,9 +9,13 @@ import { showErrorToast } from '../utils/toasts';
 const showRequestError = (error) => showErrorToast(describeError(error).message);
 
 /** A user-initiated request. `run` ignores a double tap, and a failure is a toast by default. */
-export function useRequest(sendRequest, { onSuccess, onError = showRequestError } = {}) {
+export function useRequest(
+  sendRequest,
+  { mutationKey, onSuccess, onError = showRequestError } = {},
+) {
   const isRunningRef = useRef(false);
   const { mutate, isPending, error, variables } = useMutation({
+    mutationKey,
     mutationFn: (input) => sendRequest(input),
     onSuccess: (result, input) => onSuccess?.(result, input),
     onError,

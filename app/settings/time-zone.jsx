@@ -33,7 +33,9 @@ export default function TimeZoneScreen() {
   const renderZone = ({ id }) => (
     <ListRow
       title={formatZoneName(id)}
-      subtitle={formatZoneTime(id, now)}
+      subtitle={
+        change.isPending && change.input.timeZone === id ? 'Saving…' : formatZoneTime(id, now)
+      }
       trailing={id === timeZone && <Pill label="Current" tone="success" />}
       onPress={() => change.run({ timeZone: id })}
     />

@@ -32,7 +32,12 @@ export default function MovesPreview({ form, tournament, tables }) {
               : 'Players are moved so that everyone has an opponent.'
           }
         >
-          <FormControl as={Toggle} form={form} name="keepLonePlayers" label="Leave them alone" />
+          <FormControl
+            as={Toggle}
+            form={form}
+            name="keepLonePlayers"
+            label="Keep them where they are"
+          />
         </Notice>
       )}
       {moves.length > 0 && (

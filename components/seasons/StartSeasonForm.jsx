@@ -4,7 +4,7 @@ import { useStandings } from '../../hooks/useTournaments';
 import { activateTournamentSchema } from '../../league/schemas/tournaments';
 import { formatDate } from '../../league/time';
 import { goBack } from '../../utils/navigation';
-import { AppText, DataBoundary, SubmitButton } from '../ui';
+import { AppText, DataBoundary, Notice, SubmitButton } from '../ui';
 import MissingAvailabilityNotice from './MissingAvailabilityNotice';
 import MovesPreview from './MovesPreview';
 
@@ -15,6 +15,14 @@ export default function StartSeasonForm({ tournament }) {
     defaultValues: { tournamentId: tournament.id, keepLonePlayers: false },
     onSuccess: () => goBack(getTournamentPath(tournament.id)),
   });
+  if (tournament.status !== 'draft')
+    return (
+      <Notice
+        tone="success"
+        title="The season has started"
+        message={form.isPending ? 'Drawing the fixtures…' : null}
+      />
+    );
   return (
     <DataBoundary result={standings}>
       {(tables) => (

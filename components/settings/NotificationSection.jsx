@@ -7,13 +7,16 @@ import PushPermissionNotice from '../alerts/PushPermissionNotice';
 import { Card, DataBoundary, Field, Section, Segmented, Toggle } from '../ui';
 
 const TOGGLES = [
-  { name: 'fixtures', label: 'Fixtures', description: 'Bookings, proposed times and season news' },
+  {
+    name: 'fixtures',
+    label: 'Fixtures',
+    description: 'Bookings, proposed times, check-ins and season news',
+  },
   { name: 'results', label: 'Results', description: 'Reports, confirmations and disputes' },
   { name: 'messages', label: 'Direct messages' },
   {
     name: 'reminders',
     label: 'Reminders',
-    description: 'Before kick-off, and when your opponent is ready',
   },
 ];
 

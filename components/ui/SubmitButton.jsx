@@ -1,10 +1,13 @@
 import { useIsOffline } from '../../context/connection';
+import { useIsUploading } from '../../hooks/useImageUpload';
 import Button from './Button';
 import Notice from './Notice';
 
 /** Submits a form from useRequestForm, and shows its general error or the offline notice. */
 export default function SubmitButton({ form, disabled, ...buttonProps }) {
   const isOffline = useIsOffline();
+  // A form sent now would omit the picture that is still uploading.
+  const isUploading = useIsUploading();
   return (
     <>
       {isOffline && (
@@ -13,7 +16,7 @@ export default function SubmitButton({ form, disabled, ...buttonProps }) {
       {form.errorMessage && <Notice tone="danger" message={form.errorMessage} />}
       <Button
         {...buttonProps}
-        disabled={disabled || isOffline}
+        disabled={disabled || isOffline || isUploading}
         isBusy={form.isPending}
         onPress={form.submit}
       />
