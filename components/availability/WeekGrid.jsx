@@ -8,28 +8,11 @@ import { usePaintGesture } from '../../hooks/usePaintGesture';
 import { SLOT_MINUTES, SLOTS_PER_DAY } from '../../league/scheduling/availability';
 import { formatMinuteOfDay } from '../../utils/timeText';
 import { getCellSlotIndex } from '../../utils/weekGrid';
-import { AppText } from '../ui';
+import { AppText, WeekdayHeadings } from '../ui';
 import GridRow from './GridRow';
 
 const ROWS = range(SLOTS_PER_DAY);
 const EVENING_ROW = 37;
-
-function DayHeadings() {
-  return (
-    <View aria-hidden style={tw`flex-row pb-1 pl-13 pr-3`}>
-      {WEEKDAYS.map(({ shortName }) => (
-        <AppText
-          key={shortName}
-          variant="eyebrow"
-          maxFontSizeMultiplier={1.2}
-          style={tw`flex-1 text-center`}
-        >
-          {shortName}
-        </AppText>
-      ))}
-    </View>
-  );
-}
 
 function TimeLabels() {
   return (
@@ -78,7 +61,7 @@ export default function WeekGrid({ paintedSlots, hintedSlots, onChange, onToggle
 
   return (
     <View style={tw`flex-1`}>
-      <DayHeadings />
+      <WeekdayHeadings style={tw`pb-1 pl-13 pr-3`} />
       <ScrollView ref={scrollRef}>
         <View ref={surfaceRef} style={tw`flex-row pr-3`}>
           <TimeLabels />

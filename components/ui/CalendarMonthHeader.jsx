@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { tw } from '../../constants/theme';
-import { WEEKDAYS } from '../../constants/weekdays';
 import AppText from './AppText';
 import IconButton from './IconButton';
+import WeekdayHeadings from './WeekdayHeadings';
 
 /** Props come from react-native-calendars; `month` is an XDate. */
 export default function CalendarMonthHeader({ month, addMonth }) {
@@ -15,18 +15,7 @@ export default function CalendarMonthHeader({ month, addMonth }) {
         </AppText>
         <IconButton icon="chevron-forward" label="Next month" onPress={() => addMonth(1)} />
       </View>
-      <View aria-hidden style={tw`flex-row`}>
-        {WEEKDAYS.map(({ shortName }) => (
-          <AppText
-            key={shortName}
-            variant="eyebrow"
-            maxFontSizeMultiplier={1.2}
-            style={tw`flex-1 text-center`}
-          >
-            {shortName}
-          </AppText>
-        ))}
-      </View>
+      <WeekdayHeadings />
     </View>
   );
 }

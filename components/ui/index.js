@@ -46,4 +46,5 @@ export { default as Toggle } from './Toggle';
 export { default as Touchable } from './Touchable';
 export { default as UnderlineTabs } from './UnderlineTabs';
 export { default as UploadStatus } from './UploadStatus';
+export { default as WeekdayHeadings } from './WeekdayHeadings';
 export { default as Wordmark } from './Wordmark';

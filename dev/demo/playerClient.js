@@ -21,6 +21,7 @@ export async function signUpPlayer(login) {
     ...login,
     id: user.uid,
     db: client.db,
+    authUser: user,
     callFunction,
     callAction: (action, input) => callFunction('api', { action, ...input }),
     saveImage: async (bytes) =>

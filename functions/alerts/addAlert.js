@@ -1,5 +1,6 @@
 import union from 'lodash/union.js';
 import { DAY_MS } from '../../league/time.js';
+import { deriveId } from '../store/deriveId.js';
 
 const ALERT_RETENTION_MS = 90 * DAY_MS;
 const DEFAULT_PUSH_TTL_MS = 2 * DAY_MS;
@@ -55,7 +56,7 @@ export function addTournamentAlert(transaction, tournament, userId, body) {
   addAlert(transaction, {
     userId,
     kind: 'tournament',
-    eventKey: `${tournament.id}_${tournament.seasonNumber}_${transaction.now}`,
+    eventKey: deriveId(tournament.id, transaction.now, body),
     title: tournament.name,
     body,
     subject: { tournamentId: tournament.id },

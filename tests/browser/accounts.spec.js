@@ -38,6 +38,13 @@ test('an account without a profile resumes at the gamer tag', async ({
   await ui.expectText(page, 'No tournaments yet');
 });
 
+test('a sign-in survives a restart', async ({ server, openPlayerPage }) => {
+  const page = await openPlayerPage(null, '/sign-in');
+  await ui.signIn(page, await server.createPlayer('Player'));
+  await page.reload();
+  await ui.expectText(page, 'No tournaments yet');
+});
+
 test('a wrong password is a field error', async ({ server, openPlayerPage }) => {
   const { email } = await server.createPlayer('Player');
   const page = await openPlayerPage(null, '/sign-in');

@@ -1,12 +1,21 @@
 import { test as baseTest, expect } from '@playwright/test';
+import { FIREBASE_CONFIG } from '../../../dev/emulatorConfig.js';
 import { setServerClock } from '../../../dev/launcher/controls.js';
 import { NOW, toIso } from '../../support/defaults.js';
 import { createLogin, EmulatedServer } from '../../support/emulatedServer.js';
 import { PHONE_CONTEXT } from '../../support/webServer.js';
-import { signIn } from './interactions.js';
 
 // Chromium logs each refused request, and Firestore each lost connection.
 const EXPECTED_CONSOLE_OUTPUT = /Failed to load resource|@firebase\/firestore/;
+
+/** The browser storage of a stored sign-in. accounts.spec.js covers signing in through the form. */
+function createSignedInState({ authUser }) {
+  const entry = {
+    name: `firebase:authUser:${FIREBASE_CONFIG.apiKey}:[DEFAULT]`,
+    value: JSON.stringify(authUser),
+  };
+  return { cookies: [], origins: [{ origin: PHONE_CONTEXT.baseURL, localStorage: [entry] }] };
+}
 
 export const test = baseTest.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern
@@ -21,8 +30,12 @@ export const test = baseTest.extend({
   async openPlayerPage({ browser, server }, provide) {
     const contexts = [];
     const consoleErrors = [];
-    await provide(async (player, path) => {
-      const context = await browser.newContext({ ...PHONE_CONTEXT, reducedMotion: 'reduce' });
+    await provide(async (player, path = '/') => {
+      const context = await browser.newContext({
+        ...PHONE_CONTEXT,
+        reducedMotion: 'reduce',
+        storageState: player ? createSignedInState(player) : undefined,
+      });
       contexts.push(context);
       await context.clock.setSystemTime(server.now);
       const page = await context.newPage();
@@ -34,11 +47,7 @@ export const test = baseTest.extend({
         )
           consoleErrors.push(message.text());
       });
-      if (player) {
-        await page.goto('/sign-in');
-        await signIn(page, player);
-      }
-      if (path) await page.goto(path);
+      await page.goto(path);
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
