@@ -27,6 +27,16 @@ const DUE_QUERIES_BY_TASK_TYPE = {
   deleteImages: queries.selectExpiredImages,
 };
 
+/** These tasks take fixtures, which they group into transactions. The others take ids. */
+const FIXTURE_TASK_TYPES = ['autoConfirmFixtures', 'scheduleFixtures'];
+
+const summarizeFixture = ({ id, tournamentId, playerIds, round }) => ({
+  id,
+  tournamentId,
+  playerIds,
+  round,
+});
+
 /** Batches of about `batchSize`. Related fixtures stay together, which preserves their round order. */
 function packFixtures(fixtures, batchSize) {
   const groups = groupRelatedFixtures(fixtures, ({ tournamentId, playerIds }) => [
@@ -43,25 +53,27 @@ function packFixtures(fixtures, batchSize) {
   return batches;
 }
 
-async function loadBatches(store, dueQuery, batchSize) {
-  const querySpec = { ...dueQuery, limit: MAX_DUE_PER_QUERY };
-  const selectsFixtureSummaries = querySpec.fields !== undefined;
-  return selectsFixtureSummaries
+async function loadBatches({ store, clock }, taskType, batchSize) {
+  const querySpec = {
+    ...DUE_QUERIES_BY_TASK_TYPE[taskType](clock.getNow()),
+    limit: MAX_DUE_PER_QUERY,
+  };
+  return FIXTURE_TASK_TYPES.includes(taskType)
     ? packFixtures(await store.findDocuments(querySpec), batchSize)
     : chunk(await store.findIds(querySpec), batchSize);
 }
 
 /** Runs a batch in its own function invocation. It needs no `dueAt`: its documents stay due. */
 function delegateBatch({ store, clock }, taskType, batch) {
+  const items = FIXTURE_TASK_TYPES.includes(taskType) ? batch.map(summarizeFixture) : batch;
   return store.mergeFields('jobs', store.generateId('jobs'), {
-    tasks: { [taskType]: batch },
+    tasks: { [taskType]: items },
     expiresAt: clock.getNow() + DAY_MS,
   });
 }
 
 async function processDueDocuments(backend, taskType, batchSize) {
-  const dueQuery = DUE_QUERIES_BY_TASK_TYPE[taskType](backend.clock.getNow());
-  const [ownBatch, ...otherBatches] = await loadBatches(backend.store, dueQuery, batchSize);
+  const [ownBatch, ...otherBatches] = await loadBatches(backend, taskType, batchSize);
   await runIsolated(otherBatches, (batch) => delegateBatch(backend, taskType, batch));
   if (ownBatch) await TASK_HANDLERS[taskType](backend, ownBatch);
 }

@@ -30,8 +30,11 @@ function applyDecision(
 }
 
 /** Plans inside the transaction, so that a booking never rests on stale slots or calendars. */
-async function bookFixtures(transaction, fixtureIds) {
-  const fixtures = await transaction.getDocuments('fixtures', fixtureIds);
+async function bookFixtures(transaction, batch) {
+  const fixtures = await transaction.getDocuments(
+    'fixtures',
+    batch.map((fixture) => fixture.id),
+  );
   const unscheduled = fixtures.filter((fixture) => fixture.status === 'unscheduled');
   const input = await loadPlanningInput(transaction, unscheduled, transaction.now);
   const changes = planFixtures(input).map((decision) => ({
@@ -54,22 +57,30 @@ async function bookFixtures(transaction, fixtureIds) {
   }
 }
 
-/** A failed batch is retried per tournament, so that one corrupt league can't stop another. */
-async function bookBatch(store, fixtures) {
+async function rebookTournament(store, [tournamentId, batch]) {
   try {
-    await store.runTransaction((transaction) =>
-      bookFixtures(
-        transaction,
-        fixtures.map((fixture) => fixture.id),
-      ),
-    );
+    await store.runTransaction((transaction) => bookFixtures(transaction, batch));
   } catch (error) {
-    const batches = Object.values(groupBy(fixtures, 'tournamentId'));
-    if (batches.length === 1)
-      throw new Error(
-        `Booking failed for tournamentId=${fixtures[0].tournamentId}: ${error.stack}`,
-      );
-    await runIsolated(batches, (batch) => bookBatch(store, batch), 1);
+    throw new Error(`Booking failed for tournamentId=${tournamentId}: ${error.stack}`);
+  }
+}
+
+/**
+ * The first attempt reuses the fixtures as queried. If one has changed since, or a league is
+ * corrupt, each tournament is read again and booked by itself.
+ */
+async function bookBatch(store, batch) {
+  try {
+    await store.runTransaction((transaction) => {
+      transaction.reuseDocuments('fixtures', batch);
+      return bookFixtures(transaction, batch);
+    });
+  } catch {
+    await runIsolated(
+      Object.entries(groupBy(batch, 'tournamentId')),
+      (entry) => rebookTournament(store, entry),
+      1,
+    );
   }
 }
 

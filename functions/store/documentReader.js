@@ -1,7 +1,15 @@
 import { decodeInstants, encodeFilter } from '../../league/instants.js';
 
+const updateTimesByDocument = new WeakMap();
+
+/** The stored version that `document` was decoded from, if it came from decodeSnapshot. */
+export const getUpdateTime = (document) => updateTimesByDocument.get(document);
+
 export function decodeSnapshot(snapshot) {
-  return snapshot.exists ? { ...decodeInstants(snapshot.data()), id: snapshot.id } : null;
+  if (!snapshot.exists) return null;
+  const document = { ...decodeInstants(snapshot.data()), id: snapshot.id };
+  updateTimesByDocument.set(document, snapshot.updateTime);
+  return document;
 }
 
 /** Reads plain `{ id, ...fields }` documents through `source`: Firestore or one of its transactions. */

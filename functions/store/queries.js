@@ -6,9 +6,6 @@ import {
 
 // Every server query, as data. A test checks each export against firestore.indexes.json.
 
-/** What is needed to group fixtures into transactions, which then read them in full. */
-const FIXTURE_SUMMARY_FIELDS = ['tournamentId', 'playerIds', 'round'];
-
 const createQuerySpec = (collection, ...where) => ({ collection, where });
 
 function selectDue(collection, field, now, ...filters) {
@@ -24,25 +21,18 @@ export const selectDueDeletions = (now) => selectDue('accountDeletions', 'dueAt'
 export const selectDueSeasonSetups = (now) => selectDue('tournaments', 'seasonSetupDueAt', now);
 export const selectDueReminders = (now) =>
   selectDue('fixtures', 'nextReminderAt', now, ['status', '==', 'scheduled']);
-export const selectFixturesDueForPlanning = (now) => ({
-  ...selectDue('fixtures', 'nextPlanAt', now),
-  fields: FIXTURE_SUMMARY_FIELDS,
-});
+export const selectFixturesDueForPlanning = (now) => selectDue('fixtures', 'nextPlanAt', now);
 export const selectExpiredProposals = (now) => selectDue('fixtures', 'proposal.expiresAt', now);
 export const selectExpiredImages = (now) => selectDue('images', 'expiresAt', now);
-export const selectUnansweredReports = (now) => ({
-  ...selectDue('fixtures', 'reportedAt', now - AUTO_CONFIRM_DELAY_MS, ['status', '==', 'reported']),
-  fields: FIXTURE_SUMMARY_FIELDS,
-});
+export const selectUnansweredReports = (now) =>
+  selectDue('fixtures', 'reportedAt', now - AUTO_CONFIRM_DELAY_MS, ['status', '==', 'reported']);
 
-export const selectUnscheduledFixtures = (userIds) => ({
-  ...createQuerySpec(
+export const selectUnscheduledFixtures = (userIds) =>
+  createQuerySpec(
     'fixtures',
     ['playerIds', 'array-contains-any', userIds],
     ['status', '==', 'unscheduled'],
-  ),
-  fields: FIXTURE_SUMMARY_FIELDS,
-});
+  );
 
 export const selectScheduledFixtures = (userId) =>
   createQuerySpec(

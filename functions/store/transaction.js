@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import mapValues from 'lodash/mapValues.js';
 import pickBy from 'lodash/pickBy.js';
 import { encodeInstants } from '../../league/instants.js';
-import { decodeSnapshot, DocumentReader } from './documentReader.js';
+import { decodeSnapshot, DocumentReader, getUpdateTime } from './documentReader.js';
 
 /**
  * A unit of work. Reads are cached and see earlier saves; writes are buffered until commit, so
@@ -25,7 +25,6 @@ export class Transaction extends DocumentReader {
       this.#entriesByPath.set(path, {
         original: document,
         current: document,
-        updateTime: snapshot.updateTime,
       });
     }
     return this.#entriesByPath.get(path).current;
@@ -44,6 +43,16 @@ export class Transaction extends DocumentReader {
       .map((path) => this.db.doc(path));
     if (references.length === 0) return;
     for (const snapshot of await this.source.getAll(...references)) this.readSnapshot(snapshot);
+  }
+
+  /** Caches documents read before this transaction. The commit fails if it writes one that has changed. */
+  reuseDocuments(collection, documents) {
+    for (const document of documents.filter(getUpdateTime)) {
+      this.#entriesByPath.set(`${collection}/${document.id}`, {
+        original: document,
+        current: document,
+      });
+    }
   }
 
   /** Stores the whole `document`. If it was read first, only its changed fields are written. */
@@ -84,7 +93,7 @@ export class Transaction extends DocumentReader {
 }
 
 /** `original` is undefined for a document that was not read, and null for one read as missing. */
-function writeEntry(writer, reference, { original, current, updateTime }) {
+function writeEntry(writer, reference, { original, current }) {
   if (current === original) return;
   if (current === null) {
     writer.delete(reference);
@@ -99,5 +108,5 @@ function writeEntry(writer, reference, { original, current, updateTime }) {
   if (original === undefined) writer.set(reference, changedFields);
   else if (original === null) writer.create(reference, changedFields);
   else if (Object.keys(changedFields).length > 0)
-    writer.update(reference, changedFields, { lastUpdateTime: updateTime });
+    writer.update(reference, changedFields, { lastUpdateTime: getUpdateTime(original) });
 }

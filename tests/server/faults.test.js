@@ -5,6 +5,7 @@ import { handleFollowWrite } from '../../functions/follows/followTrigger.js';
 import { runDueWork } from '../../functions/jobs/dueWork.js';
 import { handleJobCreate } from '../../functions/jobs/tasks.js';
 import { handleAvailabilityWrite } from '../../functions/scheduler/availabilityTrigger.js';
+import { scheduleFixtures } from '../../functions/scheduler/booking.js';
 import { LIMITS } from '../../league/limits.js';
 import { HOUR_MS, MINUTE_MS } from '../../league/time.js';
 import { assertInvariants } from '../support/invariants.js';
@@ -57,6 +58,30 @@ test('a follow trigger that arrives after its unfollow adds nobody', async () =>
   await handleFollowWrite(server, { id: 'follow', before: follow });
   await handleFollowWrite(server, { id: 'follow', after: follow });
   assert.deepEqual((await server.store.getDocument('followLists', follower.id)).followeeIds, []);
+});
+
+test('a booking planned from a stale fixture does not overwrite its result', async () => {
+  const { server, players, setWinner, listFixtures, callAsOwner } = await createDraft({
+    slots: TUESDAY_EVENING,
+  });
+  await callAsOwner('activateTournament');
+  const staleFixtures = await listFixtures();
+  await setWinner(...players);
+  await scheduleFixtures(server, staleFixtures);
+  assert.equal((await listFixtures())[0].status, 'confirmed');
+  await assertInvariants(server);
+});
+
+test('a delegated batch of fixtures is processed by its job', async () => {
+  const { server } = await createReportedMatch();
+  const players = await Promise.all(
+    ['Second 1', 'Second 2'].map((tag) => server.createPlayer(tag)),
+  );
+  await createReportedMatch({ server, players });
+  server.now += 48 * HOUR_MS;
+  await runDueWork(server, { batchSize: 1 });
+  await server.deliverJobTriggers();
+  assert.equal((await server.findDocuments('fixtures', { status: 'confirmed' })).length, 2);
 });
 
 test('overlapping runs over two leagues double-book nobody', async () => {

@@ -4,6 +4,7 @@ import { setServerClock } from '../../../dev/launcher/controls.js';
 import { NOW, toIso } from '../../support/defaults.js';
 import { createLogin, EmulatedServer } from '../../support/emulatedServer.js';
 import { PHONE_CONTEXT } from '../../support/webServer.js';
+import { createListenChannelTracker } from './listenChannels.js';
 
 // Chromium logs each refused request, and Firestore each lost connection.
 const EXPECTED_CONSOLE_OUTPUT = /Failed to load resource|@firebase\/firestore/;
@@ -29,6 +30,7 @@ export const test = baseTest.extend({
   /** `openPlayerPage(player?, path?)` opens a separate browser profile. Any console warning fails the test. */
   async openPlayerPage({ browser, server }, provide) {
     const contexts = [];
+    const listenChannels = createListenChannelTracker();
     const consoleErrors = [];
     await provide(async (player, path = '/') => {
       const context = await browser.newContext({
@@ -37,6 +39,7 @@ export const test = baseTest.extend({
         storageState: player ? createSignedInState(player) : undefined,
       });
       contexts.push(context);
+      context.on('request', (request) => listenChannels.trackRequest(request.url()));
       await context.clock.setSystemTime(server.now);
       const page = await context.newPage();
       page.on('pageerror', (error) => consoleErrors.push(error.stack));
@@ -51,6 +54,7 @@ export const test = baseTest.extend({
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
+    await listenChannels.terminateAll();
     expect(consoleErrors).toEqual([]);
   },
 });
