@@ -34,6 +34,9 @@ export function startServerProcess(command, args, { cwd, env, logFile, readyPatt
     isStopping = true;
     await exited;
   }
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, stop);
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+    process.on(signal, stop);
+    child.once('exit', () => process.off(signal, stop));
+  }
   return { ready, exited, stop };
 }

@@ -9,6 +9,7 @@ import { assertEmulatorPrograms, assertPortsFree } from './prerequisites.js';
 export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 export const RUNTIME_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/.runtime');
 
+const EMULATOR_PORTS = omit(PORTS, 'app');
 const DEV_FUNCTIONS_ENTRY = new URL('../functions/index.js', import.meta.url);
 
 /** A firebase.json can't refer outside its directory, so each run gets a generated project. */
@@ -22,7 +23,7 @@ function createProjectDirectory(listenHost, functionsEntry) {
       typeof content === 'string' ? content : JSON.stringify(content),
     );
   };
-  const emulators = mapValues(omit(PORTS, 'app'), (port) => ({ host: listenHost, port }));
+  const emulators = mapValues(EMULATOR_PORTS, (port) => ({ host: listenHost, port }));
   const manifest = JSON.parse(readFileSync(path.join(ROOT_DIRECTORY, 'functions/package.json')));
 
   copyFileSync(
@@ -51,7 +52,7 @@ export async function startEmulators({
   extraArguments = [],
 } = {}) {
   assertEmulatorPrograms();
-  await assertPortsFree(PORTS, listenHost);
+  await assertPortsFree(EMULATOR_PORTS, listenHost);
   const directory = createProjectDirectory(listenHost, functionsEntry);
   const emulators = startServerProcess(
     'firebase',

@@ -17,7 +17,8 @@ export function assertEmulatorPrograms() {
 export async function assertPortsFree(portsByName, host) {
   for (const [name, port] of Object.entries(portsByName)) {
     const server = createServer().listen(port, host);
-    await once(server, 'listening').catch(() => {
+    await once(server, 'listening').catch((error) => {
+      if (error.code !== 'EADDRINUSE') throw error;
       throw new Error(
         `Port ${port} (${name}) is in use. Stop the program that holds it and try again.`,
       );

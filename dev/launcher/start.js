@@ -7,6 +7,7 @@ import { LOOPBACK_HOST, PORTS } from '../emulatorConfig.js';
 import { startServerProcess } from './childProcess.js';
 import { runScheduledWork } from './controls.js';
 import { ROOT_DIRECTORY, RUNTIME_DIRECTORY, startEmulators } from './emulators.js';
+import { assertPortsFree } from './prerequisites.js';
 
 const DATA_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/.data');
 const RUN_INTERVAL_MS = 5 * MINUTE_MS;
@@ -44,6 +45,7 @@ async function runServers({ host: lanHost, reset }) {
   process.env.EXPO_PUBLIC_EMULATOR_HOST = host;
   let isSeeded = existsSync(DATA_DIRECTORY) && !reset;
 
+  await assertPortsFree({ app: PORTS.app }, host);
   console.log('Starting the Firebase emulators…');
   const emulators = await startEmulators({
     listenHost: lanHost ? '0.0.0.0' : LOOPBACK_HOST,

@@ -1,10 +1,10 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { FIREBASE_CONFIG } from '../../../dev/emulatorConfig.js';
 import { setServerClock } from '../../../dev/launcher/controls.js';
+import { startEmulators } from '../../../dev/launcher/emulators.js';
 import { NOW, toIso } from '../../support/defaults.js';
 import { createLogin, EmulatedServer } from '../../support/emulatedServer.js';
 import { PHONE_CONTEXT } from '../../support/webServer.js';
-import { createListenChannelTracker } from './listenChannels.js';
 
 // Chromium logs each refused request, and Firestore each lost connection.
 const EXPECTED_CONSOLE_OUTPUT = /Failed to load resource|@firebase\/firestore/;
@@ -18,9 +18,28 @@ function createSignedInState({ authUser }) {
   return { cookies: [], origins: [{ origin: PHONE_CONTEXT.baseURL, localStorage: [entry] }] };
 }
 
+// The Firestore emulator keeps evaluating a closed page's listeners, which slows every later write.
+const TESTS_PER_EMULATOR_START = 20;
+
+// eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern
+async function provideEmulators({}, provide) {
+  let emulators;
+  let testCount = 0;
+  await provide(async () => {
+    if (testCount % TESTS_PER_EMULATOR_START === 0) {
+      await emulators?.stop();
+      emulators = await startEmulators();
+    }
+    testCount += 1;
+  });
+  await emulators?.stop();
+}
+
 export const test = baseTest.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern
-  async server({}, provide) {
+  prepareEmulators: [provideEmulators, { scope: 'worker', timeout: 60_000 }],
+
+  async server({ prepareEmulators }, provide) {
+    await prepareEmulators();
     const server = new EmulatedServer();
     await setServerClock(toIso(NOW));
     await provide(server);
@@ -30,7 +49,6 @@ export const test = baseTest.extend({
   /** `openPlayerPage(player?, path?)` opens a separate browser profile. Any console warning fails the test. */
   async openPlayerPage({ browser, server }, provide) {
     const contexts = [];
-    const listenChannels = createListenChannelTracker();
     const consoleErrors = [];
     await provide(async (player, path = '/') => {
       const context = await browser.newContext({
@@ -39,7 +57,6 @@ export const test = baseTest.extend({
         storageState: player ? createSignedInState(player) : undefined,
       });
       contexts.push(context);
-      context.on('request', (request) => listenChannels.trackRequest(request.url()));
       await context.clock.setSystemTime(server.now);
       const page = await context.newPage();
       page.on('pageerror', (error) => consoleErrors.push(error.stack));
@@ -54,7 +71,6 @@ export const test = baseTest.extend({
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
-    await listenChannels.terminateAll();
     expect(consoleErrors).toEqual([]);
   },
 });
