@@ -17,7 +17,7 @@ import { useTournament } from './useTournaments';
 
 const HOME_PAGE_SIZE = 3;
 const LIST_PAGE_SIZE = 16;
-const FOLLOWED_FIXTURE_COUNT = 5;
+const FOLLOWED_FIXTURE_COUNT = 3;
 
 /** Data is the `{ fixture, tournament, userId, now }` that league/fixtures takes, or null if missing. */
 export function useFixtureContext(fixtureId) {

@@ -26,7 +26,12 @@ export default function StandingRow({ row, position, isOwn }) {
         {zone && <Icon name={zone.icon} size={12} color={zone.color} />}
       </View>
       <View style={tw`flex-1 gap-0.5`}>
-        <AppText variant="label" color={isOwn ? 'green-800' : 'gray-900'} style={tw`leading-4`}>
+        <AppText
+          variant="label"
+          color={isOwn ? 'green-800' : 'gray-900'}
+          maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+          style={tw`leading-4`}
+        >
           {row.gamerTag}
           {!row.isActive && <AppText variant="meta"> (left)</AppText>}
         </AppText>

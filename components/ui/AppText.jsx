@@ -13,10 +13,16 @@ const CLASSES_BY_VARIANT = {
 };
 
 /** `color` is a theme colour name, such as "green-700". */
-export default function AppText({ variant = 'body', color, style, ...textProps }) {
+export default function AppText({
+  variant = 'body',
+  color,
+  maxFontSizeMultiplier = 1.6,
+  style,
+  ...textProps
+}) {
   return (
     <Text
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...textProps}
       style={[tw.style('min-w-0', CLASSES_BY_VARIANT[variant], color && `text-${color}`), style]}
     />

@@ -21,6 +21,7 @@ export default function Button({
   isCompact,
   isBusy,
   disabled,
+  maxFontScale,
   style,
   ...touchableProps
 }) {
@@ -46,7 +47,12 @@ export default function Button({
       ) : (
         icon && <Icon name={icon} color={color} />
       )}
-      <AppText variant="strong" color={color} style={tw`shrink text-center font-heading`}>
+      <AppText
+        variant="strong"
+        maxFontSizeMultiplier={maxFontScale}
+        color={color}
+        style={tw`shrink text-center font-heading`}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { tw } from '../../constants/theme';
+import { MAX_HEADER_FONT_SCALE, tw } from '../../constants/theme';
 import { goBack } from '../../utils/navigation';
 import AppText from './AppText';
 import IconButton from './IconButton';
@@ -48,6 +48,7 @@ export default function Screen({
                 color="white"
                 role="heading"
                 numberOfLines={2}
+                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
                 style={tw.style(isTab ? 'text-2xl' : 'leading-6')}
               >
                 {title}
