@@ -2,6 +2,7 @@ import { existsSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { MINUTE_MS } from '../../league/time.js';
+import { OFFLINE_ENVIRONMENT } from '../../scripts/exportEnvironment.js';
 import { seedDemoData } from '../demo/seed.js';
 import { LOOPBACK_HOST, PORTS } from '../emulatorConfig.js';
 import { startServerProcess } from './childProcess.js';
@@ -32,8 +33,7 @@ function startExpo(lanHost) {
       logFile: path.join(RUNTIME_DIRECTORY, 'expo.log'),
       readyPattern: /Waiting on/,
       env: {
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
+        ...OFFLINE_ENVIRONMENT,
         REACT_NATIVE_PACKAGER_HOSTNAME: lanHost ?? LOOPBACK_HOST,
       },
     },

@@ -6,7 +6,7 @@ import serveStatic from 'serve-handler';
 import which from 'which';
 import { LOOPBACK_HOST, PORTS } from '../../dev/emulatorConfig.js';
 import { ROOT_DIRECTORY, RUNTIME_DIRECTORY } from '../../dev/launcher/emulators.js';
-import { EXPORT_ENVIRONMENT } from '../../scripts/exportEnvironment.js';
+import { EXPORT_ENVIRONMENT, OFFLINE_ENVIRONMENT } from '../../scripts/exportEnvironment.js';
 import { LONDON } from './defaults.js';
 
 const BUILD_DIRECTORY = path.join(RUNTIME_DIRECTORY, 'web');
@@ -42,7 +42,8 @@ export default async function startWebServer() {
       ['expo', 'export', '--platform', 'web', '--output-dir', BUILD_DIRECTORY, 'dev'],
       {
         cwd: ROOT_DIRECTORY,
-        env: { ...process.env, ...EXPORT_ENVIRONMENT },
+        // CI takes the time to test a bundle optimized as in production.
+        env: { ...process.env, ...(process.env.CI ? EXPORT_ENVIRONMENT : OFFLINE_ENVIRONMENT) },
       },
     );
   }
