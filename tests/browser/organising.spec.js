@@ -34,7 +34,9 @@ test('an owner spreads a draft and starts the season', async ({ server, openPlay
     'Draw fixtures and start',
   );
   await ui.tapTab(page, 'Fixtures');
-  await expect(page.getByRole('button', { name: /^Round 1 Not booked/ })).toHaveCount(2);
+  await expect(page.getByRole('button', { name: /^Division \d · Round 1 Not booked/ })).toHaveCount(
+    2,
+  );
 });
 
 async function openFilledCreateForm({ server, openPlayerPage }) {
