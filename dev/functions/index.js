@@ -5,14 +5,14 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { onRequest } from 'firebase-functions/https';
 import { createFunctions } from '../../functions/createFunctions.js';
 import { runDueWork } from '../../functions/jobs/dueWork.js';
-import { DocumentStore } from '../../functions/store/documentStore.js';
 import { getFunctionUrl } from '../emulatorConfig.js';
 import { createMovableClock } from '../standIns/serverClock.js';
 import { createPushStandIn } from '../standIns/serverPush.js';
+import { EmulatorStore } from './emulatorStore.js';
 
 const app = initializeApp();
 const clock = createMovableClock('.clock-offset');
-const store = new DocumentStore(getFirestore(app), clock);
+const store = new EmulatorStore(getFirestore(app), clock);
 const backend = {
   store,
   clock,

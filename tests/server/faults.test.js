@@ -161,7 +161,11 @@ test('exactly one of a racing confirm and dispute succeeds', async () => {
 test('a confirm racing the auto-confirm counts once', async () => {
   const { server, home, away, score } = await createReportedMatch();
   server.now += 48 * HOUR_MS;
-  await Promise.allSettled([away.callAction('confirmResult', score), server.runDueWork()]);
+  const [, run] = await Promise.allSettled([
+    away.callAction('confirmResult', score),
+    server.runDueWork(),
+  ]);
+  assert.ifError(run.reason);
   assert.equal((await server.store.getDocument('playerStats', home.id)).played, 1);
 });
 
@@ -173,6 +177,16 @@ test('a confirm racing a removal keeps the result', async () => {
   ]);
   assert.equal((await getTable()).rows[0].points, 3);
   await assertInvariants(server);
+});
+
+test('an action is retried when the emulator has closed its transaction', async (context) => {
+  const { server, away, score, getFixture } = await createReportedMatch();
+  const { mock } = context.mock.method(server.store.db, 'runTransaction');
+  mock.mockImplementationOnce(() =>
+    Promise.reject({ details: 'Transaction is invalid or closed.' }),
+  );
+  await away.callAction('confirmResult', score);
+  assert.equal((await getFixture()).status, 'confirmed');
 });
 
 test('a malformed availability document blocks only its own player', async () => {

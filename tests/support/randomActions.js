@@ -16,9 +16,7 @@ async function createScenario(random) {
   const server = new TestServer();
   const players = [];
   for (const index of range(12)) {
-    players.push(
-      await server.createPlayer(`Player ${index}`, random.pickItem(TIME_ZONES), `player${index}`),
-    );
+    players.push(await server.createPlayer(`Player ${index}`, random.pickItem(TIME_ZONES)));
     await players[index].saveAvailability(random.createEveningSlots());
   }
   const leagues = [
@@ -27,7 +25,6 @@ async function createScenario(random) {
       players: players.slice(0, 8),
       divisionCount: 2,
       divisionCapacity: 5,
-      requestId: 'first',
     }),
     await createActiveLeague({
       server,
@@ -35,7 +32,6 @@ async function createScenario(random) {
       divisionCapacity: 6,
       legs: 2,
       matchMinutes: 45,
-      requestId: 'second',
     }),
   ];
   return { server, players, leagues };

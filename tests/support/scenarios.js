@@ -62,6 +62,7 @@ export async function createDraft({
   const created = await members[0].callAction('createTournament', {
     ...TOURNAMENT_SETTINGS,
     ...settings,
+    requestId: server.getNextId(),
   });
   for (const player of members.slice(1))
     await player.callAction('joinTournament', { code: created.code });

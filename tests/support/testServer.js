@@ -4,13 +4,14 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { LOOPBACK_HOST, PORTS } from '../../dev/emulatorConfig.js';
+import { EmulatorStore } from '../../dev/functions/emulatorStore.js';
 import { dispatchAction } from '../../functions/api/actions.js';
 import { handleMessageCreate } from '../../functions/chat/conversations.js';
 import { runDueWork } from '../../functions/jobs/dueWork.js';
 import { handleJobCreate } from '../../functions/jobs/tasks.js';
 import { handleAvailabilityWrite } from '../../functions/scheduler/availabilityTrigger.js';
-import { DocumentStore } from '../../functions/store/documentStore.js';
-import { LONDON, NOW } from './defaults.js';
+import { deriveId } from '../../functions/store/deriveId.js';
+import { LONDON, NOW, SEED } from './defaults.js';
 
 process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK_HOST}:${PORTS.firestore}`;
 process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK_HOST}:${PORTS.auth}`;
@@ -32,7 +33,7 @@ function createPushRecorder() {
 }
 
 class TestPlayer {
-  constructor(server, gamerTag, id = generateId()) {
+  constructor(server, gamerTag, id) {
     Object.assign(this, { server, gamerTag, id });
     this.auth = { uid: id, token: { auth_time: Date.now() / 1000 } };
   }
@@ -92,6 +93,7 @@ class TestPlayer {
  * moves only by assignment to `now`, and no trigger fires unless a test delivers it.
  */
 export class TestServer {
+  #idCount = 0;
   now = NOW;
   clock = { getNow: () => this.now };
   push = createPushRecorder();
@@ -100,20 +102,26 @@ export class TestServer {
   constructor(projectId = `demo-${generateId()}`) {
     const app = initializeApp({ projectId }, randomUUID());
     this.auth = getAuth(app);
-    this.store = new DocumentStore(getFirestore(app), this.clock);
+    this.store = new EmulatorStore(getFirestore(app), this.clock);
     // A second client keeps a test's own queries out of countOperations.
-    this.inspectionStore = new DocumentStore(
+    this.inspectionStore = new EmulatorStore(
       getFirestore(initializeApp({ projectId }, randomUUID())),
       this.clock,
     );
   }
 
-  createAccount(gamerTag, id) {
-    return new TestPlayer(this, gamerTag, id);
+  /** Pairings are shuffled by a hash of the ids, so a fixed sequence makes a test repeatable. */
+  getNextId() {
+    this.#idCount += 1;
+    return deriveId(SEED, this.#idCount);
   }
 
-  async createPlayer(gamerTag, timeZone = LONDON, id = undefined) {
-    const player = this.createAccount(gamerTag, id);
+  createAccount(gamerTag) {
+    return new TestPlayer(this, gamerTag, this.getNextId());
+  }
+
+  async createPlayer(gamerTag, timeZone = LONDON) {
+    const player = this.createAccount(gamerTag);
     await player.callAction('createProfile', { gamerTag, timeZone });
     return player;
   }
