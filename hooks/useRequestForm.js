@@ -11,7 +11,7 @@ import { useActionCaller, useRequest } from './useRequest';
  */
 export function useRequestForm({ schema, defaultValues, sendRequest, onSuccess }) {
   const [errorMessage, setErrorMessage] = useState(null);
-  const { control, handleSubmit, setError, setValue, getValues, reset } = useForm({
+  const { control, handleSubmit, setError, setFocus, setValue, getValues, reset } = useForm({
     resolver: standardSchemaResolver(schema),
     defaultValues,
   });
@@ -33,6 +33,7 @@ export function useRequestForm({ schema, defaultValues, sendRequest, onSuccess }
   };
   return {
     control,
+    setFocus,
     setValue,
     submit,
     errorMessage,

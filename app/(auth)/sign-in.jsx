@@ -14,7 +14,7 @@ export default function SignInScreen() {
     <Screen title="Welcome back">
       <ProfileRedirect />
       <ScrollBody>
-        <EmailField form={form} />
+        <EmailField form={form} nextField="password" />
         <PasswordField form={form} />
         <SubmitButton form={form} label="Sign in" />
         <Button

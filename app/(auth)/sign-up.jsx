@@ -6,15 +6,20 @@ import LegalLinks from '../../components/legal/LegalLinks';
 import { AppText, Screen, ScrollBody, SubmitButton } from '../../components/ui';
 import { tw } from '../../constants/theme';
 import { useSignUpForm } from '../../hooks/useAuthForms';
+import { LIMITS } from '../../league/limits';
 
 export default function SignUpScreen() {
   const form = useSignUpForm();
   return (
     <Screen title="Create account">
       <ScrollBody>
-        <GamerTagField form={form} />
-        <EmailField form={form} />
-        <PasswordField form={form} autoComplete="new-password" hint="At least 8 characters." />
+        <GamerTagField form={form} nextField="email" />
+        <EmailField form={form} nextField="password" />
+        <PasswordField
+          form={form}
+          autoComplete="new-password"
+          hint={`At least ${LIMITS.passwordLength.min} characters.`}
+        />
         <TimeZoneField form={form} />
         <SubmitButton form={form} label="Sign up" />
         <AppText variant="meta" style={tw`text-center`}>

@@ -20,7 +20,13 @@ export default function TournamentFields({ form, tournament }) {
   );
   return (
     <>
-      <TextField form={form} name="name" label="Name" autoCapitalize="words" />
+      <TextField
+        form={form}
+        name="name"
+        label="Name"
+        autoCapitalize="words"
+        nextField="gameTitle"
+      />
       <TextField form={form} name="gameTitle" label="Game" autoCapitalize="words" />
       <FormControl as={ColorPicker} form={form} name="colorHex" heading="Colour" />
       <FormControl

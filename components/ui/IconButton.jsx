@@ -6,6 +6,7 @@ import Touchable from './Touchable';
 const VARIANTS = {
   onDark: { classes: 'bg-white/15', color: 'white' },
   onLight: { classes: 'bg-gray-100', color: 'gray-800' },
+  plain: { classes: 'bg-transparent', color: 'gray-600' },
   primary: { classes: 'bg-green-700', color: 'white' },
 };
 
