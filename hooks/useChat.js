@@ -11,7 +11,7 @@ import { listUnsent } from '../firebase/offline/messageQueue';
 import * as queries from '../firebase/queries/chat';
 import { getPairId, getPartnerId } from '../league/documentIds';
 import { useIsAppActive } from './useIsAppActive';
-import { mapResult, useLiveData, useLivePages } from './useLiveData';
+import { useLiveData, useLivePages } from './useLiveData';
 import { useObservable } from './useObservable';
 import { usePlayerSummary } from './usePlayers';
 import { useActionCaller, useRequest } from './useRequest';
@@ -21,11 +21,6 @@ export const useConversations = () =>
 
 export const useUnreadCounts = () =>
   useLiveData(queries.selectUnreadCounts(useAccount().userId)).data?.byConversation ?? {};
-
-export const useIsModerator = () =>
-  Boolean(useLiveData(queries.selectModerator(useAccount().userId)).data);
-
-export const useModeratorReports = () => useLivePages(queries.selectAbuseReports(null), 10);
 
 export const useUnsentMessages = () => listUnsent(useObservable(useAccount().messageQueue));
 
@@ -41,12 +36,6 @@ export function useConversationOpener() {
     if (!isOffline) await callServer('openConversation', input);
     router.push(getConversationPath(getPairId(userId, input.userId)));
   });
-}
-
-export function useBlockedIds() {
-  return mapResult(useLiveData(queries.selectBlocks(useAccount().userId)), (blocks) =>
-    blocks.map((block) => block.blockedId),
-  );
 }
 
 /** A conversation's stored and queued messages, newest first. */

@@ -8,7 +8,7 @@ import { selectFollowList } from '../firebase/queries/players';
 import { fetchData } from '../firebase/reads';
 import { isOverdue } from '../league/fixtures/fixture';
 import { MAX_FILTER_VALUES } from '../league/limits';
-import { HOUR_MS, MINUTE_MS } from '../league/time';
+import { HOUR_MS, MINUTE_MS, QUARTER_HOUR_MS } from '../league/time';
 import { useFetchedData } from './useFetchedData';
 import { combineResults, mapResult, useLiveData, useLivePages } from './useLiveData';
 import { useNow } from './useNow';
@@ -70,7 +70,7 @@ export function useScheduledFixtures() {
 
 export function useFollowedFixtures() {
   const { id: userId } = useProfile();
-  const now = useNow(15 * MINUTE_MS);
+  const now = useNow(QUARTER_HOUR_MS);
   const followeeIds = useLiveData(selectFollowList(userId)).data?.followeeIds ?? [];
   const fetchFollowedFixtures = async (client) => {
     const pages = await Promise.all(

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useServices } from '../context/services';
-import { MINUTE_MS, toLocalDate } from '../league/time';
+import { QUARTER_HOUR_MS, toLocalDate } from '../league/time';
 import { useProfile } from './useSession';
 
 const POLL_INTERVAL_MS = 5000;
@@ -18,7 +18,7 @@ export function useNow(precisionMs = POLL_INTERVAL_MS) {
 
 /** Today's date in the user's time zone. */
 export function useToday() {
-  return toLocalDate(useNow(15 * MINUTE_MS), useProfile().timeZone);
+  return toLocalDate(useNow(QUARTER_HOUR_MS), useProfile().timeZone);
 }
 
 function readClock(clock, precisionMs) {

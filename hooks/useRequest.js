@@ -6,7 +6,7 @@ import { callAction } from '../firebase/actions';
 import { describeError } from '../firebase/errors';
 import { showErrorToast } from '../utils/toasts';
 
-const showRequestError = (error) => showErrorToast(describeError(error).message);
+export const showRequestError = (error) => showErrorToast(describeError(error).message);
 
 /** A user-initiated request. `run` ignores a double tap, and a failure is a toast by default. */
 export function useRequest(

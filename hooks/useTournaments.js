@@ -1,5 +1,5 @@
 import sortBy from 'lodash/sortBy';
-import { selectAbuseReports } from '../firebase/queries/chat';
+import { selectAbuseReports } from '../firebase/queries/moderation';
 import {
   selectBlockedFixtures,
   selectOverdueFixtures,
@@ -7,9 +7,9 @@ import {
 } from '../firebase/queries/fixtures';
 import * as queries from '../firebase/queries/tournaments';
 import { fetchCount } from '../firebase/reads';
-import { UNPLAYED_STATUSES, UNRESOLVED_STATUSES } from '../league/fixtures/fixture';
+import { OPEN_STATUSES, UNPLAYED_STATUSES, UNRESOLVED_STATUSES } from '../league/fixtures/fixture';
 import { isMember } from '../league/roles';
-import { MINUTE_MS } from '../league/time';
+import { QUARTER_HOUR_MS } from '../league/time';
 import { useFetchedData } from './useFetchedData';
 import { mapResult, useLiveData, useLivePages } from './useLiveData';
 import { useNow } from './useNow';
@@ -54,7 +54,7 @@ export function useJoinCode(tournament) {
 
 export function useAttentionLists(tournament, pageSize) {
   const season = getSeason(tournament);
-  const now = useNow(15 * MINUTE_MS);
+  const now = useNow(QUARTER_HOUR_MS);
   const unavailable = useMembersWithoutAvailability(tournament.id, pageSize);
   return {
     disputed: useLivePages(selectSeasonFixtures({ ...season, statuses: ['disputed'] }), pageSize),
@@ -70,9 +70,7 @@ export function useIsSeasonComplete(tournament) {
     ...selectSeasonFixtures({ ...getSeason(tournament), statuses }),
     limit: 1,
   });
-  const openFixtures = useLiveData(
-    selectFirst([...UNPLAYED_STATUSES, ...UNRESOLVED_STATUSES]),
-  ).data;
+  const openFixtures = useLiveData(selectFirst(OPEN_STATUSES)).data;
   const results = useLiveData(openFixtures?.length === 0 && selectFirst(['confirmed'])).data;
   return results?.length > 0;
 }

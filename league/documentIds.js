@@ -4,6 +4,8 @@ export const getDivisionId = (tournamentId, tier) => `${tournamentId}-${tier}`;
 
 export const getStandingsId = (divisionId, seasonNumber) => `${divisionId}_${seasonNumber}`;
 
+export const getMessagesPath = (conversationId) => `conversations/${conversationId}/messages`;
+
 /** Identifies a directed relation: a follow or a block. */
 export const getRelationId = (sourceId, targetId) => `${sourceId}_${targetId}`;
 

@@ -1,4 +1,5 @@
 const WALKOVER_GOALS = 3;
+export const WALKOVER_SCORE_TEXT = `${WALKOVER_GOALS}–0`;
 
 export const OUTCOMES = {
   W: { points: 3, counter: 'won', label: 'Won' },

@@ -7,9 +7,11 @@ export const isAdmin = (tournament, userId) => tournament.adminIds.includes(user
 
 export const isMember = (tournament, userId) => tournament.memberIds.includes(userId);
 
+export const ADMIN_REQUIRED_MESSAGE = 'Only an admin can do that.';
+
 const ROLE_CHECKS = {
   owner: { hasRole: isOwner, message: 'Only the owner can do that.' },
-  admin: { hasRole: isAdmin, message: 'Only an admin can do that.' },
+  admin: { hasRole: isAdmin, message: ADMIN_REQUIRED_MESSAGE },
   member: { hasRole: isMember, message: 'Only a member can do that.' },
 };
 

@@ -1,6 +1,10 @@
 import { getAllocation, listLonePlayerIds, listMoves, regroupLonePlayers } from './roster.js';
 import { listActiveIds } from './standings.js';
 
+/** 0 until the first season has closed. */
+export const getLastClosedSeasonNumber = ({ status, seasonNumber }) =>
+  status === 'finished' ? seasonNumber : seasonNumber - 1;
+
 /** Applies every promotion and relegation from one snapshot of the final tables. */
 function applyZones(tables) {
   const listZoneIds = (table, zone) =>

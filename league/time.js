@@ -3,6 +3,8 @@ import { LIMITS } from './limits.js';
 import { assertValidField } from './ruleViolation.js';
 
 export const MINUTE_MS = 60_000;
+/** Every time zone's midnight falls on a UTC quarter hour. */
+export const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 export const DATE_FORMAT = 'YYYY-MM-DD';

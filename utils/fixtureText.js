@@ -1,5 +1,4 @@
 import {
-  AUTO_CONFIRM_DELAY_MS,
   formatScore,
   getOpenProposal,
   getOpponentTag,
@@ -7,6 +6,8 @@ import {
   isOverdue,
 } from '../league/fixtures/fixture';
 import { listNextSteps } from '../league/fixtures/nextStep';
+import { AUTO_CONFIRM_DELAY_MS, AUTO_CONFIRM_HOURS } from '../league/fixtures/timeLimits';
+import { BOOKING_HORIZON_DAYS } from '../league/scheduling/planner';
 import { formatKickOff } from '../league/time';
 import { formatDuration } from './timeText';
 
@@ -41,7 +42,7 @@ export function describeUnscheduledReason(fixture, { userId, hasOwnSlots }) {
       return 'No shared time is left before the deadline, after other matches, away dates and pace.';
     default:
       return fixture.nextPlanAt
-        ? 'The first free time is over 14 days away. It will book itself.'
+        ? `The first free time is over ${BOOKING_HORIZON_DAYS} days away. It will book itself.`
         : 'Looking for a time…';
   }
 }
@@ -109,7 +110,7 @@ export function describeHistoryEntry(entry, actorTag, timeZone) {
     withdrawn: `${actorTag} withdrew the report`,
     disputed: `${actorTag} disputed it: “${entry.reason}”`,
     confirmed: `${actorTag} confirmed ${score}`,
-    autoConfirmed: `${score} was confirmed after 48 hours`,
+    autoConfirmed: `${score} was confirmed after ${AUTO_CONFIRM_HOURS} hours`,
     conceded: `${actorTag} conceded`,
     resultSet: `${actorTag} set the result to ${score}`,
     corrected: `${actorTag} corrected the result to ${score}`,

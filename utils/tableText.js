@@ -1,4 +1,4 @@
-import { OUTCOMES } from '../league/outcomes';
+import { OUTCOMES, WALKOVER_SCORE_TEXT } from '../league/outcomes';
 import { formatCount, formatSignedNumber } from '../league/text';
 
 /** A whole row as one sentence, for screen readers. */
@@ -33,7 +33,9 @@ export function describeWalkovers({ rows }) {
   const winners = rows
     .filter((row) => row.walkoverWinCount > 0)
     .map((row) => `${row.gamerTag} (${row.walkoverWinCount})`);
-  return winners.length > 0 ? `Wins by 3–0 walkover: ${winners.join(', ')}` : null;
+  return winners.length > 0
+    ? `Wins by ${WALKOVER_SCORE_TEXT} walkover: ${winners.join(', ')}`
+    : null;
 }
 
 /** One line per row, because chat apps don't keep columns aligned. */

@@ -1,10 +1,11 @@
 import range from 'lodash/range';
 import { WEEKDAYS } from '../constants/weekdays';
-import { SLOTS_PER_DAY } from '../league/scheduling/availability';
+import { SLOT_MINUTES, toSlotIndex } from '../league/scheduling/availability';
 
 // A cell is { column, row }: a day in display order and a half hour.
 
-export const getCellSlotIndex = ({ column, row }) => WEEKDAYS[column].weekday * SLOTS_PER_DAY + row;
+export const getCellSlotIndex = ({ column, row }) =>
+  toSlotIndex({ weekday: WEEKDAYS[column].weekday, startMinute: row * SLOT_MINUTES });
 
 const listBetween = (first, second) => range(Math.min(first, second), Math.max(first, second) + 1);
 

@@ -1,5 +1,5 @@
 import TabNavigator from '../../components/shell/TabNavigator';
-import { usePushDelivery } from '../../hooks/useNotifications';
+import { usePushDelivery } from '../../hooks/usePush';
 import { usePendingInvite } from '../../hooks/usePendingInvite';
 
 export default function TabsLayout() {

@@ -6,6 +6,7 @@ import { useWeekFixtures } from '../../hooks/useFixtures';
 import { useToday } from '../../hooks/useNow';
 import { useAction } from '../../hooks/useRequest';
 import { useProfile } from '../../hooks/useSession';
+import { BOOKING_HORIZON_DAYS } from '../../league/scheduling/planner';
 import { addDays, getDateRangeInterval } from '../../league/time';
 import { shareFile } from '../../utils/sharing';
 import { getMonday } from '../../utils/timeText';
@@ -49,7 +50,7 @@ export default function ScheduleScreen() {
           <EmptyState
             icon="calendar"
             title="No matches this week"
-            message="Matches are booked up to 14 days ahead, when you and an opponent are both free."
+            message={`Matches are booked up to ${BOOKING_HORIZON_DAYS} days ahead, when you and an opponent are both free.`}
           />
         }
       />

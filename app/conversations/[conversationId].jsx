@@ -2,7 +2,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Thread from '../../components/messages/Thread';
 import { Avatar, Screen, Touchable } from '../../components/ui';
 import { getPlayerPath } from '../../constants/paths';
-import { useBlockedIds, useConversationPartner, useReadReceipt } from '../../hooks/useChat';
+import { useConversationPartner, useReadReceipt } from '../../hooks/useChat';
+import { useBlockedIds } from '../../hooks/useModeration';
 
 function getLockReason(partner, blockedIds) {
   if (partner.isDeleted) return 'This player deleted their account.';

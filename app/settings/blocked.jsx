@@ -1,7 +1,7 @@
 import PlayerRow from '../../components/players/PlayerRow';
 import { Button, EmptyState, ListBody, Screen } from '../../components/ui';
 import { setBlocked } from '../../firebase/writes/players';
-import { useBlockedIds } from '../../hooks/useChat';
+import { useBlockedIds } from '../../hooks/useModeration';
 import { mapResult } from '../../hooks/useLiveData';
 import { useAccountWrite, useRequest } from '../../hooks/useRequest';
 

@@ -1,6 +1,6 @@
 import AbuseReportCard from '../../components/moderation/AbuseReportCard';
 import { EmptyState, ListBody, Screen } from '../../components/ui';
-import { useModeratorReports } from '../../hooks/useChat';
+import { useModeratorReports } from '../../hooks/useModeration';
 
 export default function ModerationScreen() {
   const reports = useModeratorReports();

@@ -12,6 +12,7 @@ import { updateProfile } from '../../firebase/writes/players';
 import { useAccountWrite } from '../../hooks/useRequest';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { useProfile } from '../../hooks/useSession';
+import { LIMITS } from '../../league/limits';
 import { PLATFORMS, profileDetailsSchema } from '../../league/schemas/accounts';
 import { goBack } from '../../utils/navigation';
 
@@ -32,7 +33,13 @@ export default function EditProfileScreen() {
     <Screen title="Edit profile">
       <ScrollBody>
         <AvatarEditor />
-        <TextField form={form} name="bio" label="Bio" hint="Up to 160 characters." multiline />
+        <TextField
+          form={form}
+          name="bio"
+          label="Bio"
+          hint={`Up to ${LIMITS.bioLength.max} characters.`}
+          multiline
+        />
         <FormControl
           as={ChipGroup}
           form={form}

@@ -3,6 +3,7 @@ import { AppText, Button, Screen, ScrollBody, SubmitButton, TextField } from '..
 import { getTournamentPath } from '../../constants/paths';
 import { tw } from '../../constants/theme';
 import { useActionForm } from '../../hooks/useRequestForm';
+import { JOIN_CODE_LENGTH } from '../../league/joinCodes';
 import { joinTournamentSchema } from '../../league/schemas/tournaments';
 
 export default function JoinScreen() {
@@ -18,7 +19,7 @@ export default function JoinScreen() {
         <AppText>
           {code
             ? 'Your invite’s code is filled in.'
-            : 'Ask the organiser for the 6-character code, or paste their invite link.'}
+            : `Ask the organiser for the ${JOIN_CODE_LENGTH}-character code, or paste their invite link.`}
         </AppText>
         <TextField
           form={form}

@@ -1,5 +1,5 @@
 import { openSettings } from 'expo-linking';
-import { usePushPermission } from '../../hooks/useNotifications';
+import { usePushPermission } from '../../hooks/usePush';
 import { Button, Notice } from '../ui';
 
 export default function PushPermissionNotice() {

@@ -23,7 +23,7 @@ export default function HomeContent({ tournaments }) {
         <EmptyState
           icon="trophy"
           title="No tournaments yet"
-          message="Start a league for your friends, or join theirs with its 6-character code."
+          message="Start a league for your friends, or join theirs with its code."
         />
       ) : (
         <SetupPrompt />

@@ -1,5 +1,5 @@
 import { useAvailability } from '../../hooks/useAvailability';
-import { usePushPermission } from '../../hooks/useNotifications';
+import { usePushPermission } from '../../hooks/usePush';
 import PushPermissionNotice from '../alerts/PushPermissionNotice';
 import PaintWeekNotice from '../availability/PaintWeekNotice';
 

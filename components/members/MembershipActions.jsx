@@ -2,39 +2,25 @@ import { PATHS } from '../../constants/paths';
 import { useProfile } from '../../hooks/useSession';
 import { isOwner } from '../../league/roles';
 import { openTab } from '../../utils/navigation';
-import { Card, ConfirmPanel, ListRow, SheetTrigger } from '../ui';
+import { Card, ConfirmTrigger, ListRow } from '../ui';
 
 export default function MembershipActions({ tournament, canManage }) {
   const { id: userId } = useProfile();
   const input = { tournamentId: tournament.id };
-  const renderRegeneration = (close) => (
-    <ConfirmPanel
-      message="The current code and its invite links stop working. Members aren’t affected."
-      confirmLabel="Make a new code"
-      action="regenerateCode"
-      input={input}
-      onClose={close}
-    />
-  );
-  const renderLeaving = (close) => (
-    <ConfirmPanel
-      message="You lose your place and the chat. Your unplayed matches are void and your results stay."
-      confirmLabel="Leave"
-      action="leaveTournament"
-      input={input}
-      onSuccess={() => openTab(PATHS.home)}
-      onClose={close}
-    />
-  );
   return (
     <Card isFlush>
       {canManage && (
-        <SheetTrigger
+        <ConfirmTrigger
           as={ListRow}
           icon="refresh"
           title="Regenerate code"
-          sheetTitle="Regenerate the code?"
-          renderPanel={renderRegeneration}
+          confirmation={{
+            title: 'Regenerate the code?',
+            message: 'The current code and its invite links stop working. Members aren’t affected.',
+            confirmLabel: 'Make a new code',
+            action: 'regenerateCode',
+            input,
+          }}
         />
       )}
       {isOwner(tournament, userId) ? (
@@ -45,13 +31,20 @@ export default function MembershipActions({ tournament, canManage }) {
           subtitle="Hand over ownership to another member first."
         />
       ) : (
-        <SheetTrigger
+        <ConfirmTrigger
           as={ListRow}
           icon="exit"
           tone="danger"
           title="Leave tournament"
-          sheetTitle="Leave this tournament?"
-          renderPanel={renderLeaving}
+          confirmation={{
+            title: 'Leave this tournament?',
+            message:
+              'You lose your place and the chat. Your unplayed matches are void and your results stay.',
+            confirmLabel: 'Leave',
+            action: 'leaveTournament',
+            input,
+            onSuccess: () => openTab(PATHS.home),
+          }}
         />
       )}
     </Card>

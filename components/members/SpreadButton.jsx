@@ -1,7 +1,7 @@
 import { useStandings } from '../../hooks/useTournaments';
 import { getAllocation, listMoves, spreadEvenly } from '../../league/roster';
 import { formatCount } from '../../league/text';
-import { ConfirmPanel, SheetTrigger } from '../ui';
+import { ConfirmTrigger } from '../ui';
 
 export default function SpreadButton({ tournament }) {
   const tables = useStandings(tournament).data ?? [];
@@ -11,23 +11,19 @@ export default function SpreadButton({ tournament }) {
   if (tournament.status !== 'draft' || moveCount === 0) return null;
 
   const sizes = tables.map((table, index) => `${spread[index].length} in ${table.divisionName}`);
-  const renderConfirmation = (close) => (
-    <ConfirmPanel
-      message={`This moves ${formatCount(moveCount, 'player')}, leaving ${sizes.join(', ')}. You can still move or swap anyone.`}
-      confirmLabel="Spread them"
-      variant="primary"
-      action="spreadPlayers"
-      input={{ tournamentId: tournament.id }}
-      onClose={close}
-    />
-  );
   return (
-    <SheetTrigger
+    <ConfirmTrigger
       label="Spread players evenly"
       icon="shuffle"
       variant="secondary"
-      sheetTitle="Spread players evenly?"
-      renderPanel={renderConfirmation}
+      confirmation={{
+        title: 'Spread players evenly?',
+        message: `This moves ${formatCount(moveCount, 'player')}, leaving ${sizes.join(', ')}. You can still move or swap anyone.`,
+        confirmLabel: 'Spread them',
+        variant: 'primary',
+        action: 'spreadPlayers',
+        input: { tournamentId: tournament.id },
+      }}
     />
   );
 }

@@ -2,9 +2,8 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { tw } from '../../constants/theme';
 import { useAccount } from '../../context/account';
-import { describeError } from '../../firebase/errors';
+import { showRequestError } from '../../hooks/useRequest';
 import { messageBodySchema } from '../../league/schemas/chat';
-import { showErrorToast } from '../../utils/toasts';
 import { Field, IconButton, Input, Notice } from '../ui';
 import { getPlatformInputProps } from './composerInput';
 
@@ -22,7 +21,7 @@ export default function Composer({ conversationId, lockReason, onSubmit }) {
     saveDraft('');
     onSubmit(parsed.data).catch((error) => {
       saveDraft(text);
-      showErrorToast(describeError(error).message);
+      showRequestError(error);
     });
   };
   const platformProps = getPlatformInputProps(sendText);

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { getPlayerPath } from '../../constants/paths';
 import { tw } from '../../constants/theme';
 import { usePlayerSummary } from '../../hooks/usePlayers';
-import { ActionButton, AppText, Button, Card, ConfirmPanel, SheetTrigger } from '../ui';
+import { ActionButton, AppText, Button, Card, ConfirmTrigger } from '../ui';
 
 export default function AbuseReportCard({ report, canSuspend }) {
   const { gamerTag } = usePlayerSummary(report.subjectId);
@@ -14,20 +14,17 @@ export default function AbuseReportCard({ report, canSuspend }) {
       };
 
   const renderDecision = (outcome, { label, message }) => (
-    <SheetTrigger
+    <ConfirmTrigger
       label={label}
       variant="softDanger"
       isCompact
-      sheetTitle={`${label}?`}
-      renderPanel={(close) => (
-        <ConfirmPanel
-          message={message}
-          confirmLabel="Confirm"
-          action="resolveAbuseReport"
-          input={{ reportId: report.id, outcome }}
-          onClose={close}
-        />
-      )}
+      confirmation={{
+        title: `${label}?`,
+        message,
+        confirmLabel: 'Confirm',
+        action: 'resolveAbuseReport',
+        input: { reportId: report.id, outcome },
+      }}
     />
   );
   return (

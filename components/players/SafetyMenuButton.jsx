@@ -1,5 +1,5 @@
 import { setBlocked } from '../../firebase/writes/players';
-import { useBlockedIds } from '../../hooks/useChat';
+import { useBlockedIds } from '../../hooks/useModeration';
 import { useAccountWrite } from '../../hooks/useRequest';
 import { reportProfileSchema } from '../../league/schemas/chat';
 import { showSuccessToast } from '../../utils/toasts';

@@ -1,5 +1,6 @@
 import { getFixturePath } from '../../constants/paths';
 import { useActionForm } from '../../hooks/useRequestForm';
+import { LIMITS } from '../../league/limits';
 import { reportResultSchema } from '../../league/schemas/fixtures';
 import { goBack } from '../../utils/navigation';
 import { Card, DiscardGuard, FormControl, SubmitButton } from '../ui';
@@ -22,7 +23,7 @@ export default function ReportForm({ context: { fixture } }) {
         form={form}
         name="imageIds"
         heading="Screenshots"
-        hint="1 to 3 pictures that show the final score."
+        hint={`1 to ${LIMITS.screenshotsPerReport} pictures that show the final score.`}
       />
       <SubmitButton form={form} label="Send report" />
       <DiscardGuard form={form} />

@@ -1,4 +1,5 @@
 import { useActionForm } from '../../hooks/useRequestForm';
+import { WALKOVER_SCORE_TEXT } from '../../league/outcomes';
 import { setResultSchema } from '../../league/schemas/fixtures';
 import { AppText, FormControl, SubmitButton, Toggle } from '../ui';
 import ScoreFields from './ScoreFields';
@@ -22,7 +23,7 @@ export default function SetResultForm({ fixture, onClose }) {
         form={form}
         name="isWalkover"
         label="Walkover"
-        description="3–0, left out of personal goal statistics."
+        description={`${WALKOVER_SCORE_TEXT}, left out of personal goal statistics.`}
       />
       <AppText variant="meta">
         The table changes at once. Both players are told, and the history names you.

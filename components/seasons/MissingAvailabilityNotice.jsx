@@ -1,14 +1,11 @@
 import { useMembersWithoutAvailability } from '../../hooks/useTournaments';
-import { Button, Notice } from '../ui';
+import { LoadMoreButton, Notice } from '../ui';
 
 const PAGE_SIZE = 20;
 
 export default function MissingAvailabilityNotice({ tournament }) {
-  const {
-    data: memberships,
-    hasMore,
-    loadMore,
-  } = useMembersWithoutAvailability(tournament.id, PAGE_SIZE);
+  const result = useMembersWithoutAvailability(tournament.id, PAGE_SIZE);
+  const memberships = result.data;
   if (!memberships) return null;
   if (memberships.length === 0)
     return <Notice tone="success" title="Everyone has painted their week" />;
@@ -18,7 +15,7 @@ export default function MissingAvailabilityNotice({ tournament }) {
       title="No availability yet"
       message={`${memberships.map((membership) => membership.gamerTag).join(', ')}. Their matches will wait until they paint a week.`}
     >
-      {hasMore && <Button label="Show more" variant="link" onPress={loadMore} />}
+      <LoadMoreButton result={result} />
     </Notice>
   );
 }

@@ -3,12 +3,13 @@ import range from 'lodash/range';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { tw } from '../../constants/theme';
+import { getLastClosedSeasonNumber } from '../../league/seasons';
 import SeasonTables from '../standings/SeasonTables';
 import FixturesTab from '../tournaments/FixturesTab';
 import { ChipGroup, ChipRow, EmptyState, ScrollBody, UnderlineTabs } from '../ui';
 
 export default function SeasonArchive({ tournament }) {
-  const lastClosedSeason = tournament.seasonNumber - (tournament.status === 'finished' ? 0 : 1);
+  const lastClosedSeason = getLastClosedSeasonNumber(tournament);
   const [selectedSeason, setSelectedSeason] = useState(
     Number(useLocalSearchParams().season) || null,
   );

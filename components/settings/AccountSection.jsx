@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { PATHS } from '../../constants/paths';
 import { useAccount } from '../../context/account';
-import { useIsModerator, useUnsentMessages } from '../../hooks/useChat';
+import { useUnsentMessages } from '../../hooks/useChat';
+import { useIsModerator } from '../../hooks/useModeration';
 import { useSignOut } from '../../hooks/useSession';
 import { formatCount } from '../../league/text';
 import { AppText, Button, Card, ListRow, Notice, Section, SheetTrigger } from '../ui';

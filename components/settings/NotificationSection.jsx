@@ -14,10 +14,7 @@ const TOGGLES = [
   },
   { name: 'results', label: 'Results', description: 'Reports, confirmations and disputes' },
   { name: 'messages', label: 'Direct messages' },
-  {
-    name: 'reminders',
-    label: 'Reminders',
-  },
+  { name: 'reminders', label: 'Reminders' },
 ];
 
 const LEAD_TIME_OPTIONS = REMINDER_LEAD_MINUTES.map((minutes) => ({

@@ -2,31 +2,27 @@ import { View } from 'react-native';
 import { tw } from '../../constants/theme';
 import { usePlayerSummary } from '../../hooks/usePlayers';
 import { describeWalkovers, listAdjustmentNotes } from '../../utils/tableText';
-import { AppText, ConfirmPanel, Icon, SheetTrigger } from '../ui';
+import { AppText, ConfirmTrigger, Icon } from '../ui';
 import { ZONES } from './tableLayout';
 
 function AdjustmentNote({ table: { tournamentId, divisionId }, note, canUndo }) {
   const admin = usePlayerSummary(note.adminId);
-  const renderConfirmation = (close) => (
-    <ConfirmPanel
-      message={note.text}
-      confirmLabel="Undo adjustment"
-      action="removeAdjustment"
-      input={{ tournamentId, divisionId, adjustmentId: note.id }}
-      onClose={close}
-    />
-  );
   return (
     <View style={tw`flex-row items-center`}>
       <AppText variant="meta" style={tw`flex-1`}>
         {note.text} (by {admin.gamerTag})
       </AppText>
       {canUndo && (
-        <SheetTrigger
+        <ConfirmTrigger
           label="Undo"
           variant="link"
-          sheetTitle="Undo this adjustment?"
-          renderPanel={renderConfirmation}
+          confirmation={{
+            title: 'Undo this adjustment?',
+            message: note.text,
+            confirmLabel: 'Undo adjustment',
+            action: 'removeAdjustment',
+            input: { tournamentId, divisionId, adjustmentId: note.id },
+          }}
         />
       )}
     </View>

@@ -1,13 +1,13 @@
 import { useNow } from '../../hooks/useNow';
 import { useProfile } from '../../hooks/useSession';
-import { getDeadlineRange, MINUTE_MS } from '../../league/time';
+import { getDeadlineRange, QUARTER_HOUR_MS } from '../../league/time';
 import { DatePicker, FormControl } from '../ui';
 
 export const DEFAULT_SEASON_DAYS = 56;
 
 export default function DeadlineField({ form }) {
   const { timeZone } = useProfile();
-  const now = useNow(15 * MINUTE_MS);
+  const now = useNow(QUARTER_HOUR_MS);
   return (
     <FormControl
       as={DatePicker}

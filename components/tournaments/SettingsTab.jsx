@@ -3,31 +3,28 @@ import { getTournamentPath, PATHS } from '../../constants/paths';
 import { useProfile } from '../../hooks/useSession';
 import { isOwner } from '../../league/roles';
 import { openTab } from '../../utils/navigation';
-import { Card, ConfirmPanel, ListRow, Notice, ScrollBody, SheetTrigger } from '../ui';
+import { Card, ConfirmTrigger, ListRow, Notice, ScrollBody } from '../ui';
 
 export default function SettingsTab({ tournament }) {
   const { id: userId } = useProfile();
   const isDraft = tournament.status === 'draft';
   const openScreen = (screen) => router.push(getTournamentPath(tournament.id, screen));
 
-  const renderDeletion = (close) => (
-    <ConfirmPanel
-      message="The tournament, its member list and its chat are deleted for everyone. This can’t be undone."
-      confirmLabel="Delete for everyone"
-      action="deleteTournament"
-      input={{ tournamentId: tournament.id }}
-      onSuccess={() => openTab(PATHS.home)}
-      onClose={close}
-    />
-  );
   const ownerRows = isDraft ? (
-    <SheetTrigger
+    <ConfirmTrigger
       as={ListRow}
       icon="trash"
       tone="danger"
       title="Delete draft"
-      sheetTitle="Delete this draft?"
-      renderPanel={renderDeletion}
+      confirmation={{
+        title: 'Delete this draft?',
+        message:
+          'The tournament, its member list and its chat are deleted for everyone. This can’t be undone.',
+        confirmLabel: 'Delete for everyone',
+        action: 'deleteTournament',
+        input: { tournamentId: tournament.id },
+        onSuccess: () => openTab(PATHS.home),
+      }}
     />
   ) : (
     <>

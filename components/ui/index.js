@@ -8,6 +8,7 @@ export { default as Chip } from './Chip';
 export { default as ChipGroup } from './ChipGroup';
 export { default as ChipRow } from './ChipRow';
 export { default as ConfirmPanel } from './ConfirmPanel';
+export { default as ConfirmTrigger } from './ConfirmTrigger';
 export { default as DataBoundary } from './DataBoundary';
 export { default as DatePicker } from './DatePicker';
 export { default as DiscardGuard } from './DiscardGuard';

@@ -1,3 +1,5 @@
+import { getMessagesPath } from '../../league/documentIds';
+
 export const selectConversation = (conversationId) => ({
   collection: 'conversations',
   id: conversationId,
@@ -11,20 +13,8 @@ export const selectDirectConversations = (userId) => ({
 });
 
 export const selectMessages = (conversationId) => ({
-  collection: `conversations/${conversationId}/messages`,
+  collection: getMessagesPath(conversationId),
   orderBy: [['createdAt', 'desc']],
 });
 
 export const selectUnreadCounts = (userId) => ({ collection: 'unreadCounts', id: userId });
-export const selectBlocks = (userId) => ({
-  collection: 'blocks',
-  where: [['blockerId', '==', userId]],
-});
-export const selectModerator = (userId) => ({ collection: 'moderators', id: userId });
-
-/** A null `tournamentId` selects the reports for the operator's moderators. */
-export const selectAbuseReports = (tournamentId) => ({
-  collection: 'abuseReports',
-  where: [['tournamentId', '==', tournamentId]],
-  orderBy: [['createdAt', 'asc']],
-});

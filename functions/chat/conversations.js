@@ -1,12 +1,10 @@
-import { getPairId, getRelationId } from '../../league/documentIds.js';
+import { getMessagesPath, getPairId, getRelationId } from '../../league/documentIds.js';
 import { isAdmin } from '../../league/roles.js';
 import { assertPermitted, assertRule, requireFound } from '../../league/ruleViolation.js';
 import { messageIdSchema, userIdSchema } from '../../league/schemas/chat.js';
 import { recordRequest } from '../api/rateLimits.js';
 import { loadTournament } from '../tournaments/access.js';
 import { getMessageAlertId, refreshSummary } from './conversationSummary.js';
-
-const getMessagesPath = (conversationId) => `conversations/${conversationId}/messages`;
 
 export async function loadPlayer(store, userId) {
   return requireFound(await store.getDocument('users', userId), 'That player no longer exists.');

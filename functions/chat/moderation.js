@@ -1,5 +1,5 @@
 import without from 'lodash/without.js';
-import { isAdmin } from '../../league/roles.js';
+import { ADMIN_REQUIRED_MESSAGE, isAdmin } from '../../league/roles.js';
 import { assertPermitted, assertRule, requireFound } from '../../league/ruleViolation.js';
 import {
   reportMessageSchema,
@@ -28,7 +28,6 @@ async function createAbuseReport({ backend: { store }, user, input }, { tourname
       ...content,
       id,
       tournamentId,
-
       reason: input.reason,
       createdAt: transaction.now,
     });
@@ -96,7 +95,7 @@ async function resolveAbuseReport({ backend: { store }, user, input: { reportId,
   if (!(await store.getDocument('moderators', user.id))) {
     const tournament =
       report.tournamentId && (await store.getDocument('tournaments', report.tournamentId));
-    assertPermitted(tournament && isAdmin(tournament, user.id), 'Only an admin can do that.');
+    assertPermitted(tournament && isAdmin(tournament, user.id), ADMIN_REQUIRED_MESSAGE);
     assertPermitted(outcome !== 'suspend', 'Only a Matchnight moderator can suspend an account.');
   }
   if (outcome !== 'dismiss') {

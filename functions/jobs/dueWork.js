@@ -1,7 +1,7 @@
 import { logger } from 'firebase-functions/logger';
 import chunk from 'lodash/chunk.js';
 import sortBy from 'lodash/sortBy.js';
-import { groupRelatedFixtures } from '../../league/scheduling/fixtureGroups.js';
+import { groupByTournamentOrPlayer } from '../../league/scheduling/fixtureGroups.js';
 import { DAY_MS } from '../../league/time.js';
 import * as queries from '../store/queries.js';
 import { runIsolated } from './runIsolated.js';
@@ -39,10 +39,7 @@ const summarizeFixture = ({ id, tournamentId, playerIds, round }) => ({
 
 /** Batches of about `batchSize`. Related fixtures stay together, which preserves their round order. */
 function packFixtures(fixtures, batchSize) {
-  const groups = groupRelatedFixtures(fixtures, ({ tournamentId, playerIds }) => [
-    tournamentId,
-    ...playerIds,
-  ]);
+  const groups = groupByTournamentOrPlayer(fixtures);
   const batches = [];
   for (const group of groups.flatMap((related) =>
     chunk(sortBy(related, 'round'), MAX_GROUP_SIZE),

@@ -1,4 +1,4 @@
-import { getMembershipId, listDivisionIds } from '../../league/documentIds.js';
+import { listDivisionIds } from '../../league/documentIds.js';
 import { getRemovalRefusal, isAdmin, isOwner } from '../../league/roles.js';
 import { getAllocation, listMoves, spreadEvenly } from '../../league/roster.js';
 import { assertPermitted, assertRule, requireFound } from '../../league/ruleViolation.js';
@@ -11,6 +11,7 @@ import { applyMoves } from './divisionMoves.js';
 import {
   assignRole,
   endMembership,
+  findMembership,
   loadActiveMembership,
   transferOwnership,
 } from './memberships.js';
@@ -77,10 +78,7 @@ async function spreadPlayers(transaction, tournament) {
 async function removeMember(transaction, tournament, { user, input }) {
   const refusal = getRemovalRefusal(tournament, user.id, input.userId);
   assertPermitted(!refusal, refusal);
-  const membership = await transaction.getDocument(
-    'memberships',
-    getMembershipId(tournament.id, input.userId),
-  );
+  const membership = await findMembership(transaction, tournament.id, input.userId);
   if (membership && !membership.active) {
     transaction.saveDocument('memberships', { ...membership, departure: 'removed' });
     return;
@@ -95,10 +93,7 @@ async function removeMember(transaction, tournament, { user, input }) {
 }
 
 async function allowRejoin(transaction, tournament, { input }) {
-  const membership = await transaction.getDocument(
-    'memberships',
-    getMembershipId(tournament.id, input.userId),
-  );
+  const membership = await findMembership(transaction, tournament.id, input.userId);
   assertRule(membership && !membership.active, 'That player hasn’t been removed.');
   transaction.saveDocument('memberships', { ...membership, departure: 'left' });
 }

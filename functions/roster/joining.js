@@ -11,7 +11,7 @@ import { loadTables } from '../standings/tables.js';
 import { selectUnfinishedTournaments } from '../store/queries.js';
 import { loadTournament } from '../tournaments/access.js';
 import { enterDivision } from './divisionMoves.js';
-import { saveMembership } from './memberships.js';
+import { findMembership, saveMembership } from './memberships.js';
 
 /** Writing the lock document serializes one account's joins, so that none passes the limit. */
 async function countTournamentsUnderLock(transaction, store, userId) {
@@ -58,7 +58,7 @@ async function joinTournament(transaction, request) {
   });
   const [tournament, membership] = await Promise.all([
     loadTournament(transaction, joinCode.tournamentId),
-    transaction.getDocument('memberships', getMembershipId(joinCode.tournamentId, request.user.id)),
+    findMembership(transaction, joinCode.tournamentId, request.user.id),
   ]);
   assertRule(!membership?.active, `You’re already a member of ${tournament.name}.`, {
     code: 'already-exists',

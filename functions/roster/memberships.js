@@ -4,11 +4,12 @@ import { getMembershipId } from '../../league/documentIds.js';
 import { assertRule } from '../../league/ruleViolation.js';
 import { exitDivision } from './divisionMoves.js';
 
+/** Resolves to null for a player who never joined. */
+export const findMembership = (reader, tournamentId, userId) =>
+  reader.getDocument('memberships', getMembershipId(tournamentId, userId));
+
 export async function loadActiveMembership(transaction, tournament, userId) {
-  const membership = await transaction.getDocument(
-    'memberships',
-    getMembershipId(tournament.id, userId),
-  );
+  const membership = await findMembership(transaction, tournament.id, userId);
   assertRule(membership?.active, 'That player isn’t in this tournament.', { code: 'not-found' });
   return membership;
 }

@@ -5,7 +5,7 @@ import sortBy from 'lodash/sortBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { appendHistory, markScheduled } from '../../league/fixtures/stateChanges.js';
 import { MAX_FILTER_VALUES } from '../../league/limits.js';
-import { groupRelatedFixtures } from '../../league/scheduling/fixtureGroups.js';
+import { groupByPlayer, groupByTournamentOrPlayer } from '../../league/scheduling/fixtureGroups.js';
 import { planFixtures } from '../../league/scheduling/planner.js';
 import { saveFixtureChanges } from '../fixtures/saveFixtures.js';
 import { runIsolated } from '../jobs/runIsolated.js';
@@ -86,7 +86,7 @@ async function bookBatch(store, batch) {
 
 /** Fixtures that share players stay in one batch, which preserves their order and merges their alerts. */
 function splitIntoBatches(fixtures) {
-  return groupRelatedFixtures(fixtures, (fixture) => fixture.playerIds).flatMap((group) =>
+  return groupByPlayer(fixtures).flatMap((group) =>
     chunk(sortBy(group, 'round'), MAX_FIXTURES_PER_TRANSACTION),
   );
 }
@@ -96,11 +96,7 @@ function splitIntoBatches(fixtures) {
  * run concurrently; batches within a group run in series.
  */
 export function scheduleFixtures({ store }, fixtures) {
-  const groups = groupRelatedFixtures(fixtures, (fixture) => [
-    fixture.tournamentId,
-    ...fixture.playerIds,
-  ]);
-  return runIsolated(groups, (group) =>
+  return runIsolated(groupByTournamentOrPlayer(fixtures), (group) =>
     runIsolated(splitIntoBatches(group), (batch) => bookBatch(store, batch), 1),
   );
 }

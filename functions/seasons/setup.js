@@ -3,6 +3,7 @@ import { getStandingsId, listDivisionIds } from '../../league/documentIds.js';
 import { isInOpenSeason } from '../../league/fixtures/fixture.js';
 import { applySeasonClose } from '../../league/fixtures/rosterChanges.js';
 import { pairRoundRobin } from '../../league/pairing.js';
+import { getLastClosedSeasonNumber } from '../../league/seasons.js';
 import { listActiveIds } from '../../league/standings.js';
 import { saveFixtureChanges, saveNewFixtures } from '../fixtures/saveFixtures.js';
 import { deriveId } from '../store/deriveId.js';
@@ -52,7 +53,7 @@ async function markSetupComplete(transaction, { id, seasonNumber, status }) {
 export async function completeSeasonSetup({ store }, tournamentId) {
   const tournament = await store.getDocument('tournaments', tournamentId);
   if (!tournament?.seasonSetupDueAt) return;
-  const closedSeasonNumber = tournament.seasonNumber - (tournament.status === 'finished' ? 0 : 1);
+  const closedSeasonNumber = getLastClosedSeasonNumber(tournament);
   for (const divisionId of listDivisionIds(tournament)) {
     const fixtureIds = await store.findIds(selectOpenFixtures(divisionId, closedSeasonNumber));
     await store.runTransaction(async (transaction) => {

@@ -1,8 +1,6 @@
-import {
-  AUTO_CONFIRM_DELAY_MS,
-  UNPLAYED_STATUSES,
-  UNRESOLVED_STATUSES,
-} from '../../league/fixtures/fixture.js';
+import { getMessagesPath } from '../../league/documentIds.js';
+import { OPEN_STATUSES, UNRESOLVED_STATUSES } from '../../league/fixtures/fixture.js';
+import { AUTO_CONFIRM_DELAY_MS } from '../../league/fixtures/timeLimits.js';
 
 // Every server query, as data. A test checks each export against firestore.indexes.json.
 
@@ -59,11 +57,7 @@ export const selectMemberFixtures = (divisionId, seasonNumber, userId) =>
   selectInDivision(divisionId, seasonNumber, ['playerIds', 'array-contains', userId]);
 
 export const selectOpenFixtures = (divisionId, seasonNumber) =>
-  selectInDivision(divisionId, seasonNumber, [
-    'status',
-    'in',
-    [...UNPLAYED_STATUSES, ...UNRESOLVED_STATUSES],
-  ]);
+  selectInDivision(divisionId, seasonNumber, ['status', 'in', OPEN_STATUSES]);
 
 const selectInSeason = (tournamentId, seasonNumber, ...filters) =>
   createQuerySpec(
@@ -107,8 +101,7 @@ export const selectPlayerMemberships = (userId) =>
 export const selectPlayerStandings = (userId) =>
   createQuerySpec('standings', ['playerIds', 'array-contains', userId]);
 
-export const selectMessages = (conversationId) =>
-  createQuerySpec(`conversations/${conversationId}/messages`);
+export const selectMessages = (conversationId) => createQuerySpec(getMessagesPath(conversationId));
 
 export const selectLatestMessage = (conversationId) => ({
   ...selectMessages(conversationId),

@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy.js';
 
 /** Connected components of `fixtures`: two are connected when `listKeys` gives them a common key. */
-export function groupRelatedFixtures(fixtures, listKeys) {
+function groupRelatedFixtures(fixtures, listKeys) {
   const parentByKey = new Map();
   const findRoot = (key) => {
     if (!parentByKey.has(key)) return key;
@@ -16,3 +16,11 @@ export function groupRelatedFixtures(fixtures, listKeys) {
   }
   return Object.values(groupBy(fixtures, (fixture) => findRoot(listKeys(fixture)[0])));
 }
+
+/** Groups that share no player, so that each can be planned by itself. */
+export const groupByPlayer = (fixtures) =>
+  groupRelatedFixtures(fixtures, ({ playerIds }) => playerIds);
+
+/** Groups that share no document, so that their transactions never contend. */
+export const groupByTournamentOrPlayer = (fixtures) =>
+  groupRelatedFixtures(fixtures, ({ tournamentId, playerIds }) => [tournamentId, ...playerIds]);

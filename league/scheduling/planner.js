@@ -5,7 +5,8 @@ import { PlayerSchedule } from './playerSchedule.js';
 
 export const KICK_OFF_STEP_MS = 15 * MINUTE_MS;
 export const MIN_NOTICE_MS = 2 * HOUR_MS;
-export const BOOKING_HORIZON_MS = 14 * DAY_MS;
+export const BOOKING_HORIZON_DAYS = 14;
+export const BOOKING_HORIZON_MS = BOOKING_HORIZON_DAYS * DAY_MS;
 
 /**
  * Expands each player's week once. The range covers the horizon even when a deadline is nearer,

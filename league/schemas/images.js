@@ -11,7 +11,7 @@ export const saveImageSchema = z.object({
     z.minLength(1, 'Choose a picture.'),
     z.refine(
       (base64) => getDecodedByteCount(base64) <= LIMITS.imageBytes,
-      'That image is too large. The limit is 8 MB.',
+      `That image is too large. The limit is ${LIMITS.imageBytes / 1024 ** 2} MB.`,
     ),
   ),
 });

@@ -21,6 +21,7 @@ export function createPlanningInput({
     round: 1,
     excludedIntervals: [],
     history: [],
+    playerIds: [pairing.homeId, pairing.awayId],
     ...pairing,
   }));
   const league = {
