@@ -76,6 +76,8 @@ export async function startEmulators({
         FUNCTIONS_DISCOVERY_TIMEOUT: '120',
         // The emulator starts a 140 MB process for every concurrent invocation.
         FUNCTIONS_EMULATOR_PARALLEL: '6',
+        // On two cores, the JVM's optimizing compiler and parallel collector cost more than they save.
+        JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
         XDG_CONFIG_HOME: path.join(directory, 'config'),
       },
     },

@@ -53,6 +53,19 @@ test('a wrong password is a field error', async ({ server, openPlayerPage }) => 
   await expect(page.getByRole('alert')).toHaveText('Wrong email or password.');
 });
 
+test('the return key moves from the email to the password', async ({ openPlayerPage }) => {
+  const page = await openPlayerPage(null, '/sign-in');
+  await ui.findField(page, 'Email').press('Enter');
+  await expect(ui.findField(page, 'Password')).toBeFocused();
+});
+
+test('a password is masked until it is shown', async ({ openPlayerPage }) => {
+  const page = await openPlayerPage(null, '/sign-up');
+  await expect(ui.findField(page, 'Password')).toHaveJSProperty('type', 'password');
+  await ui.tapButton(page, 'Show password');
+  await expect(ui.findField(page, 'Password')).toHaveJSProperty('type', 'text');
+});
+
 test('a password reset is confirmed', async ({ server, openPlayerPage }) => {
   const { email } = await server.createPlayer('Player');
   const page = await openPlayerPage(null, '/sign-in');
@@ -64,11 +77,11 @@ test('a password reset is confirmed', async ({ server, openPlayerPage }) => {
 });
 
 test('an invite link survives a restart and sign-up', async ({ server, openPlayerPage }) => {
-  const { owner, tournamentId } = await createDraft({ server, playerCount: 1 });
+  const { owner, tournamentId, code } = await createDraft({ server, playerCount: 1 });
   const ownerPage = await openPlayerPage(owner, `/tournaments/${tournamentId}`);
   await ui.tapButton(ownerPage, 'Invite');
-  await ui.expectText(ownerPage, 'Copied');
-  const [link] = (await ownerPage.evaluate(() => navigator.clipboard.readText())).match(/http\S+/);
+  await expect.poll(() => ui.readClipboard(ownerPage)).toContain(`/invite/${code}`);
+  const [link] = (await ui.readClipboard(ownerPage)).match(/http\S+/);
 
   const login = createLogin('Invited');
   const page = await openPlayerPage(null, link);

@@ -90,7 +90,9 @@ test('a weekly limit spreads two matches over two weeks', async ({ server, openP
   await players[0].saveAvailability(TUESDAY_EVENING);
   const page = await openPlayerPage(players[0], '/away-and-pace');
   await ui.tapButtons(page, 'Increase Most matches a week', 'Save pace');
-  await ui.expectText(page, 'Pace saved');
+  await expect
+    .poll(() => server.store.getDocument('availabilitySlots', players[0].id))
+    .toMatchObject({ maxPerWeek: 1 });
   await players[1].saveAvailability(TUESDAY_EVENING);
   await ui.expectButton(await openPlayerPage(players[1]), /Scheduled.*Tue 19 Jan, 20:00/);
 });

@@ -1,21 +1,12 @@
 import { createActiveLeague, createDraft } from '../support/scenarios.js';
 import { expect, test } from './support/fixtures.js';
 import * as ui from './support/interactions.js';
-
-async function openTab(
-  openPlayerPage,
-  { owner, tournamentId },
-  { player = owner, tab = 'Members' } = {},
-) {
-  const page = await openPlayerPage(player, `/tournaments/${tournamentId}`);
-  await ui.tapTab(page, tab);
-  return page;
-}
+import { openTournament } from './support/tournamentPage.js';
 
 /** The owner's menu for the player who joined last. */
 async function openMemberMenu(openPlayerPage, league) {
   const member = league.players.at(-1);
-  const page = await openTab(openPlayerPage, league);
+  const page = await openTournament(openPlayerPage, league, { tab: 'Members' });
   await ui.tapButton(page, `Manage ${member.gamerTag}`);
   return { page, member };
 }
@@ -64,7 +55,7 @@ test('a removed player loses the chat at once', async ({ server, openPlayerPage 
   const league = await createDraft({ server });
   await league.owner.sendMessage(league.tournamentId, 'Members only');
   const { page, member } = await openMemberMenu(openPlayerPage, league);
-  const memberPage = await openTab(openPlayerPage, league, { player: member, tab: 'Chat' });
+  const memberPage = await openTournament(openPlayerPage, league, { player: member, tab: 'Chat' });
   await ui.expectText(memberPage, 'Members only');
   await ui.tapButtons(page, 'Remove from tournament', 'Remove player');
   await expect(ui.findText(memberPage, 'Members only')).toBeHidden();
@@ -73,21 +64,24 @@ test('a removed player loses the chat at once', async ({ server, openPlayerPage 
 test('a removed player is allowed back', async ({ server, openPlayerPage }) => {
   const league = await createDraft({ server });
   await league.callAsOwner('removeMember', { userId: league.players[1].id });
-  const page = await openTab(openPlayerPage, league);
+  const page = await openTournament(openPlayerPage, league, { tab: 'Members' });
   await ui.tapButton(page, 'Allow back');
   await ui.expectText(page, 'Can rejoin with the code');
 });
 
 test('a player leaves', async ({ server, openPlayerPage }) => {
   const league = await createDraft({ server });
-  const page = await openTab(openPlayerPage, league, { player: league.players[1] });
+  const page = await openTournament(openPlayerPage, league, {
+    player: league.players[1],
+    tab: 'Members',
+  });
   await ui.tapButtons(page, 'Leave tournament', 'Leave');
   await ui.expectText(page, 'No tournaments yet');
 });
 
 test('a regenerated code replaces the one in the header', async ({ server, openPlayerPage }) => {
   const league = await createDraft({ server, playerCount: 1 });
-  const page = await openTab(openPlayerPage, league);
+  const page = await openTournament(openPlayerPage, league, { tab: 'Members' });
   await ui.tapButtons(page, 'Regenerate code', 'Make a new code');
   await ui.expectButton(page, new RegExp(`^Copy join code (?!${league.code})`));
 });

@@ -34,6 +34,9 @@ test('the tab badge counts unread messages until the thread is opened', async ({
   await ui.tapTab(page, 'Messages, 3 unread');
   await ui.tapButton(page, /3 unread/);
   await ui.expectButton(page, /^one/);
+  await expect
+    .poll(() => server.store.getDocument('unreadCounts', viewer.id))
+    .toHaveProperty('byConversation', {});
   await ui.tapButton(page, 'Back');
   await expect(page.getByRole('tab', { name: 'Messages', exact: true })).toBeVisible();
 });
@@ -93,7 +96,7 @@ test('a message to a player who blocked the sender fails without holding up the 
   const { viewer, partner, path } = await createConversation(server);
   const partnerPage = await openPlayerPage(partner, `/players/${viewer.id}`);
   await ui.tapButtons(partnerPage, 'Block or report', /^Block Stops/);
-  await ui.expectText(partnerPage, 'is blocked');
+  await expect.poll(() => server.findDocuments('blocks')).toHaveLength(1);
   const page = await openPlayerPage(viewer, path);
   await ui.sendMessage(page, 'Refused');
   await ui.expectButton(page, /^Refused Failed/);

@@ -6,23 +6,18 @@ import {
 } from '../support/scenarios.js';
 import { expect, test } from './support/fixtures.js';
 import * as ui from './support/interactions.js';
-
-async function openAsOwner(openPlayerPage, { owner, tournamentId }, tab) {
-  const page = await openPlayerPage(owner, `/tournaments/${tournamentId}`);
-  if (tab) await ui.tapTab(page, tab);
-  return page;
-}
+import { openTournament } from './support/tournamentPage.js';
 
 test('a draft names who has no availability', async ({ server, openPlayerPage }) => {
   const league = await createDraft({ server, playerCount: 1 });
   await ui.expectText(
-    await openAsOwner(openPlayerPage, league),
+    await openTournament(openPlayerPage, league),
     `${league.owner.gamerTag}. Their matches will wait`,
   );
 });
 
 test('an owner spreads a draft and starts the season', async ({ server, openPlayerPage }) => {
-  const page = await openAsOwner(
+  const page = await openTournament(
     openPlayerPage,
     await createDraft({ server, playerCount: 4, divisionCount: 2 }),
   );
@@ -72,7 +67,9 @@ test('leaving a form with input asks first', async ({ server, openPlayerPage }) 
 });
 
 test('edited settings show on the table tab', async ({ server, openPlayerPage }) => {
-  const page = await openAsOwner(openPlayerPage, await createActiveLeague({ server }), 'Settings');
+  const page = await openTournament(openPlayerPage, await createActiveLeague({ server }), {
+    tab: 'Settings',
+  });
   await ui.tapButton(page, /Edit tournament/);
   await ui.fillFields(page, {
     Name: 'Renamed',
@@ -85,7 +82,9 @@ test('edited settings show on the table tab', async ({ server, openPlayerPage })
 });
 
 test('a draft can be deleted', async ({ server, openPlayerPage }) => {
-  const page = await openAsOwner(openPlayerPage, await createDraft({ server }), 'Settings');
+  const page = await openTournament(openPlayerPage, await createDraft({ server }), {
+    tab: 'Settings',
+  });
   await ui.tapButtons(page, 'Delete draft', 'Delete for everyone');
   await ui.expectText(page, 'No tournaments yet');
 });
@@ -99,10 +98,10 @@ for (const [filter, option, expectedCount] of [
     server,
     openPlayerPage,
   }) => {
-    const page = await openAsOwner(
+    const page = await openTournament(
       openPlayerPage,
       await createBookedMatch({ server, playerCount: 4 }),
-      'Fixtures',
+      { tab: 'Fixtures' },
     );
     await ui.tapButton(page, filter);
     await ui.tapRadio(page, option);
@@ -116,7 +115,7 @@ test('a dispute is settled from Needs attention', async ({ server, openPlayerPag
     fixtureId: match.fixtureId,
     reason: 'It was a draw',
   });
-  const page = await openAsOwner(openPlayerPage, match);
+  const page = await openTournament(openPlayerPage, match);
   await ui.tapButtons(page, /^Needs attention/, /Disputed/, 'Resolve dispute', 'Set the result');
   await ui.fillScore(page, match, '1', '1');
   await ui.tapButton(page, 'Save result');
@@ -136,7 +135,7 @@ test('a past season shows its champion and results', async ({ server, openPlayer
   const league = await createActiveLeague({ server });
   await league.setWinner(...league.players);
   await league.callAsOwner('closeSeason', { seasonNumber: 1, deadline: '2027-06-01' });
-  const page = await openAsOwner(openPlayerPage, league);
+  const page = await openTournament(openPlayerPage, league);
   await ui.tapButton(page, 'Past seasons');
   await expect(page.getByRole('main')).toContainText(`Division 1 champion${league.owner.gamerTag}`);
   await ui.tapTab(page, 'Results');
@@ -144,7 +143,7 @@ test('a past season shows its champion and results', async ({ server, openPlayer
 });
 
 test('an unbookable match leads an admin to pick its time', async ({ server, openPlayerPage }) => {
-  const page = await openAsOwner(
+  const page = await openTournament(
     openPlayerPage,
     await createActiveLeague({ server, playerCount: 3 }),
   );
@@ -169,11 +168,13 @@ test('an admin voids a match', async ({ server, openPlayerPage }) => {
 test('a season with every match played offers to close', async ({ server, openPlayerPage }) => {
   const league = await createActiveLeague({ server });
   await league.setWinner(...league.players);
-  await ui.expectButton(await openAsOwner(openPlayerPage, league), 'Close the season');
+  await ui.expectButton(await openTournament(openPlayerPage, league), 'Close the season');
 });
 
 test('an owner ends the tournament', async ({ server, openPlayerPage }) => {
-  const page = await openAsOwner(openPlayerPage, await createActiveLeague({ server }), 'Settings');
+  const page = await openTournament(openPlayerPage, await createActiveLeague({ server }), {
+    tab: 'Settings',
+  });
   await ui.tapButtons(page, /^End tournament/, 'End it for everyone');
   await ui.expectText(page, 'Ended · Test Football');
 });

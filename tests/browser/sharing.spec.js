@@ -24,7 +24,7 @@ test('a table is shared as text', async ({ server, openPlayerPage }) => {
   const { page, winner } = await openShareMenu({ server, openPlayerPage });
   await ui.tapButton(page, 'Table as text');
   await expect
-    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .poll(() => ui.readClipboard(page))
     .toContain(`1. ${winner.gamerTag}: 3 pts (P1, GD +2)`);
 });
 

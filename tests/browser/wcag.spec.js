@@ -27,6 +27,14 @@ test('axe finds no serious fault on a signed-out route', async ({ openPlayerPage
   }
 });
 
+test('axe finds no serious fault on the gamer tag form', async ({ server, openPlayerPage }) => {
+  const player = await server.createPlayer('Unnamed');
+  await server.store.deleteDocument('users', player.id);
+  const page = await openPlayerPage(player);
+  await ui.expectButton(page, 'Continue');
+  await expectNoSeriousViolations(page, '/choose-gamer-tag');
+});
+
 test('axe finds no serious fault on a signed-in route', async ({ server, openPlayerPage }) => {
   test.slow();
   const { viewer, getRouteParams } = await createLongNameScenario(server);

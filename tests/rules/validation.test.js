@@ -170,6 +170,7 @@ for (const [role, expected] of [
   ['outsider', false],
 ]) {
   test(`listening to member_owner before it exists is ${expected} for the ${role}`, async () => {
+    await resetDocuments();
     assert.equal(
       await isAllowed(getDocs(collection(clients[role], 'conversations/member_owner/messages'))),
       expected,

@@ -13,12 +13,12 @@ test('a run with nothing due takes 9 reads', async () => {
   });
 });
 
-test('confirming a result and sending its pushes takes at most 15 reads', async () => {
+test('confirming a result and sending its pushes takes 9 reads', async () => {
   const { server, away, score } = await createReportedMatch();
   await server.runDueWork('2027-01-12T20:40Z');
   const { reads } = await countOperations(server, async () => {
     await away.callAction('confirmResult', score);
     await server.deliverJobTriggers();
   });
-  assert.ok(reads <= 15, `reads=${reads}`);
+  assert.equal(reads, 9);
 });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
-import { setTimeout as waitFor } from 'node:timers/promises';
+import waitUntil from 'p-wait-for';
 import { signUpPlayer } from '../../dev/demo/playerClient.js';
 import { drawScreenshot } from '../../dev/demo/sampleData.js';
 import { PROJECT_ID } from '../../dev/emulatorConfig.js';
@@ -8,8 +8,7 @@ import { runScheduledWork, setServerClock } from '../../dev/launcher/controls.js
 import { LONDON } from './defaults.js';
 import { TestServer } from './testServer.js';
 
-const POLL_INTERVAL_MS = 50;
-const JOB_TIMEOUT_MS = 30_000;
+const POLLING = { interval: 50, timeout: 60_000 };
 
 /** A login that is unique within the emulators. `name` has at most 12 characters. */
 export function createLogin(name, timeZone = LONDON) {
@@ -50,10 +49,20 @@ export class EmulatedServer extends TestServer {
   }
 
   /** A run that overlaps a job's trigger is correct, but costs the emulator a 3-second lock timeout. */
-  async waitForJobs() {
-    const timeout = AbortSignal.timeout(JOB_TIMEOUT_MS);
-    while (!timeout.aborted && (await this.findDocuments('jobs')).some((job) => !job.isDelayed))
-      await waitFor(POLL_INTERVAL_MS);
+  waitForJobs() {
+    return waitUntil(
+      async () => (await this.findDocuments('jobs')).every((job) => job.isDelayed),
+      POLLING,
+    );
+  }
+
+  /** Resolves once the message trigger has summarized a direct conversation. */
+  waitForSummary(conversationId) {
+    return waitUntil(
+      async () =>
+        (await this.store.getDocument('conversations', conversationId)).lastMessage !== null,
+      POLLING,
+    );
   }
 
   closePlayers() {

@@ -4,46 +4,42 @@ import { setServerClock } from '../../../dev/launcher/controls.js';
 import { startEmulators } from '../../../dev/launcher/emulators.js';
 import { NOW, toIso } from '../../support/defaults.js';
 import { createLogin, EmulatedServer } from '../../support/emulatedServer.js';
-import { PHONE_CONTEXT } from '../../support/webServer.js';
+import { PHONE_CONTEXT } from '../../support/chromium.js';
+import { resetFirestore } from './resetFirestore.js';
 
 // Chromium logs each refused request, and Firestore each lost connection.
 const EXPECTED_CONSOLE_OUTPUT = /Failed to load resource|@firebase\/firestore/;
 
 /** The browser storage of a stored sign-in. accounts.spec.js covers signing in through the form. */
 function createSignedInState({ authUser }) {
+  const storedUser = authUser.toJSON();
+  // The token's real expiry would be compared with the page's pinned clock.
+  storedUser.stsTokenManager.expirationTime = NOW;
   const entry = {
     name: `firebase:authUser:${FIREBASE_CONFIG.apiKey}:[DEFAULT]`,
-    value: JSON.stringify(authUser),
+    value: JSON.stringify(storedUser),
   };
   return { cookies: [], origins: [{ origin: PHONE_CONTEXT.baseURL, localStorage: [entry] }] };
 }
 
-// The Firestore emulator keeps evaluating a closed page's listeners, which slows every later write.
-const TESTS_PER_EMULATOR_START = 20;
-
 // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern
 async function provideEmulators({}, provide) {
-  let emulators;
-  let testCount = 0;
-  await provide(async () => {
-    if (testCount % TESTS_PER_EMULATOR_START === 0) {
-      await emulators?.stop();
-      emulators = await startEmulators();
-    }
-    testCount += 1;
-  });
-  await emulators?.stop();
+  const emulators = await startEmulators();
+  await provide(emulators);
+  await emulators.stop();
 }
 
 export const test = baseTest.extend({
-  prepareEmulators: [provideEmulators, { scope: 'worker', timeout: 60_000 }],
+  emulators: [provideEmulators, { scope: 'worker', auto: true, timeout: 180_000 }],
 
-  async server({ prepareEmulators }, provide) {
-    await prepareEmulators();
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern
+  async server({}, provide) {
     const server = new EmulatedServer();
     await setServerClock(toIso(NOW));
     await provide(server);
     await server.closePlayers();
+    await server.waitForJobs();
+    await resetFirestore();
   },
 
   /** `openPlayerPage(player?, path?)` opens a separate browser profile. Any console warning fails the test. */

@@ -1,9 +1,12 @@
-import { setTimeout as waitFor } from 'node:timers/promises';
 import { expect } from '@playwright/test';
 import range from 'lodash/range.js';
 import { findCheckbox } from './interactions.js';
 
 const MOVE_COUNT = 12;
+
+/** A page's timers fire in order, so its shorter hold timer has run by the time this resolves. */
+const waitInPage = (page, delayMs) =>
+  page.evaluate((ms) => new Promise((resolve) => setTimeout(resolve, ms)), delayMs);
 
 export async function getCellCenter(page, name) {
   await expect(findCheckbox(page, name)).toBeInViewport();
@@ -22,7 +25,7 @@ export async function dragBetweenPoints(page, from, to, { holdMs = 700 } = {}) {
   }));
   // Not awaited before a swipe, so that a slow machine can't turn it into a hold.
   const touchStart = sendTouch('touchStart', [from]);
-  if (holdMs > 0) await touchStart.then(() => waitFor(holdMs));
+  if (holdMs > 0) await touchStart.then(() => waitInPage(page, holdMs));
   for (const point of points) await sendTouch('touchMove', [point]);
   await sendTouch('touchEnd', []);
 }

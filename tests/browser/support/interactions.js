@@ -21,6 +21,8 @@ export async function tapButtons(page, ...names) {
 export const expectText = (page, text) => expect(findText(page, text)).toBeVisible();
 export const expectButton = (scope, name) => expect(findButton(scope, name)).toBeVisible();
 
+export const readClipboard = (page) => page.evaluate(() => navigator.clipboard.readText());
+
 export async function fillFields(page, valuesByLabel) {
   for (const [label, value] of Object.entries(valuesByLabel))
     await findField(page, label).fill(value);

@@ -1,4 +1,6 @@
-import { createBookedMatch } from '../../support/scenarios.js';
+import { createBookedMatch, createDraft } from '../../support/scenarios.js';
+
+const LONG_NAME = 'The Wednesday Night Winter Premier Title';
 
 /** A league with 20-character tags and a 40-character name, and a viewer who owns it. */
 export async function createLongNameScenario(server) {
@@ -9,7 +11,7 @@ export async function createLongNameScenario(server) {
     server,
     players,
     legs: 2,
-    name: 'The Wednesday Night Winter Premier Title',
+    name: LONG_NAME,
   });
   const {
     home: viewer,
@@ -34,9 +36,17 @@ export async function createLongNameScenario(server) {
   await Promise.all([viewer.followPlayer(opponent.id), opponent.followPlayer(viewer.id)]);
   await server.store.mergeFields('moderators', viewer.id, {});
   await owner.callAction('reportProfile', { userId: opponent.id, reason: 'Impersonation' });
+  const draft = await createDraft({
+    server,
+    players: [viewer, opponent, owner],
+    name: LONG_NAME,
+    divisionCount: 2,
+  });
+  await server.waitForSummary(conversationId);
+  await server.waitForJobs();
 
   const getRouteParams = (route) => ({
-    tournamentId,
+    tournamentId: route.endsWith('/start') ? draft.tournamentId : tournamentId,
     conversationId,
     userId: opponent.id,
     code: match.code,
