@@ -1,8 +1,6 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, use, useEffect, useState } from 'react';
-import { subscribeToAuthUser } from '../firebase/auth';
-import { openAccount } from '../firebase/offline/account';
-import { clearOtherAccounts } from '../firebase/offline/accountStorage';
+import { subscribeToAccount } from '../firebase/offline/accountSubscription';
 import { useServices } from './services';
 
 const AccountContext = createContext(undefined);
@@ -18,23 +16,14 @@ export function AccountProvider({ children }) {
   const [account, setAccount] = useState(undefined);
   const [queryClient] = useState(() => new QueryClient({ defaultOptions: QUERY_DEFAULTS }));
 
-  useEffect(() => {
-    let current = null;
-    const closeAccount = () => {
-      current?.close();
-      queryClient.clear();
-    };
-    const unsubscribe = subscribeToAuthUser(client, (authUser) => {
-      closeAccount();
-      clearOtherAccounts(authUser?.userId);
-      current = authUser && openAccount(client, authUser);
-      setAccount(current);
-    });
-    return () => {
-      unsubscribe();
-      closeAccount();
-    };
-  }, [client, queryClient]);
+  useEffect(
+    () =>
+      subscribeToAccount(client, (nextAccount) => {
+        queryClient.clear();
+        setAccount(nextAccount);
+      }),
+    [client, queryClient],
+  );
 
   return (
     <QueryClientProvider client={queryClient}>

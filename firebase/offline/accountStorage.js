@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+const LAST_USER_KEY = 'lastAuthUser';
 const ACCOUNT_PREFIX = 'account/';
 const getPrefix = (userId) => `${ACCOUNT_PREFIX}${userId}/`;
 
@@ -23,11 +24,14 @@ export function createAccountStorage(userId) {
   };
 }
 
-/** Deletes the stored data of every account except `userId`, which is undefined when signed out. */
-export async function clearOtherAccounts(userId) {
+export const readLastAuthUser = async () => JSON.parse(await AsyncStorage.getItem(LAST_USER_KEY));
+
+/** Records `authUser`, which is null when signed out, and deletes every other account's data. */
+export async function switchStoredAccount(authUser) {
+  await AsyncStorage.setItem(LAST_USER_KEY, JSON.stringify(authUser));
   const keys = await AsyncStorage.getAllKeys();
   const otherKeys = keys.filter(
-    (key) => key.startsWith(ACCOUNT_PREFIX) && !key.startsWith(getPrefix(userId)),
+    (key) => key.startsWith(ACCOUNT_PREFIX) && !key.startsWith(getPrefix(authUser?.userId)),
   );
   if (otherKeys.length > 0) await AsyncStorage.multiRemove(otherKeys);
 }

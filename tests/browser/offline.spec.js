@@ -1,4 +1,4 @@
-import { createBookedMatch } from '../support/scenarios.js';
+import { createBookedMatch, createDraft } from '../support/scenarios.js';
 import { expect, test } from './support/fixtures.js';
 import * as ui from './support/interactions.js';
 
@@ -55,4 +55,31 @@ test('reporting is disabled offline', async ({ server, openPlayerPage }) => {
   await page.context().setOffline(true);
   await ui.expectText(page, 'You need a connection for this.');
   await expect(ui.findButton(page, 'Send report')).toBeDisabled();
+});
+
+test('a cold start on a network that never answers shows the last data', async ({
+  server,
+  openPlayerPage,
+}) => {
+  const page = await openPlayerPage((await createBookedMatch({ server })).home);
+  await SCREEN_OPENERS.openSchedule(page);
+  await ui.stallBackend(page);
+  await SCREEN_OPENERS.openSchedule(page);
+  await ui.expectText(page, /^Offline$/);
+});
+
+test('a session that opened from the last data goes live when the network answers', async ({
+  server,
+  openPlayerPage,
+}) => {
+  const player = await server.createPlayer('Player');
+  const page = await openPlayerPage(player);
+  await ui.expectText(page, 'No tournaments yet');
+  const resumeBackend = await ui.stallBackend(page);
+  await page.reload();
+  await ui.expectText(page, /^Offline$/);
+  await createDraft({ server, players: [player] });
+  resumeBackend();
+  await ui.expectButton(page, /Test League/);
+  await expect(page.getByText(/^Offline$/)).toHaveCount(0);
 });

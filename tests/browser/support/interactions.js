@@ -69,12 +69,21 @@ export async function sendMessage(page, body) {
   await tapButton(page, 'Send');
 }
 
+const isBackendUrl = (url) => url.port !== String(PORTS.app);
+
+/** Holds every request to the emulators until the returned function is called. */
+export async function stallBackend(page) {
+  let resumeBackend;
+  const resumed = new Promise((resolve) => {
+    resumeBackend = resolve;
+  });
+  await page.context().route(isBackendUrl, (route) => resumed.then(() => route.continue()));
+  return resumeBackend;
+}
+
 /** Fails every request to the emulators while the app itself still loads, as on an offline phone. */
 export async function restartWithoutBackend(page) {
-  await page.context().route(
-    (url) => url.port !== String(PORTS.app),
-    (route) => route.abort(),
-  );
+  await page.context().route(isBackendUrl, (route) => route.abort());
   await page.context().setOffline(false);
   await page.reload();
 }
