@@ -4,18 +4,25 @@ import { useEffect, useState } from 'react';
 const OFFLINE_POLL_INTERVAL_MS = 3000;
 
 export function useHasNetwork() {
-  const [hasNetwork, setHasNetwork] = useState(true);
+  const [networkState, setNetworkState] = useState({});
+  const hasNetwork = networkState.isConnected !== false;
+
+  // Subscribes only once: on iOS, removing the last listener cancels the native monitor for good.
   useEffect(() => {
-    const applyState = ({ isConnected }) => setHasNetwork(isConnected !== false);
-    const readState = () => getNetworkStateAsync().then(applyState);
-    const subscription = addNetworkStateListener(applyState);
-    // Android can miss the event that ends a network handover.
-    const timer = hasNetwork ? undefined : setInterval(readState, OFFLINE_POLL_INTERVAL_MS);
-    readState();
-    return () => {
-      subscription.remove();
-      clearInterval(timer);
-    };
+    const subscription = addNetworkStateListener(setNetworkState);
+    getNetworkStateAsync().then(setNetworkState);
+    return () => subscription.remove();
+  }, []);
+
+  // Android can miss the event that ends a network handover.
+  useEffect(() => {
+    if (hasNetwork) return undefined;
+    const timer = setInterval(
+      () => getNetworkStateAsync().then(setNetworkState),
+      OFFLINE_POLL_INTERVAL_MS,
+    );
+    return () => clearInterval(timer);
   }, [hasNetwork]);
+
   return hasNetwork;
 }

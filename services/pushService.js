@@ -6,6 +6,16 @@ import { createAndroidChannel, getPermission, requestPermission } from './pushPe
 
 /** Present while the server may hold a working token of this device. */
 const REGISTRATION_KEY = 'push/registration';
+const LAUNCH_NOTIFICATION_KEY = 'push/launchNotificationId';
+
+/** Android repeats the tap that launched the app whenever it restores the app's task. */
+async function handleLaunchResponseOnce(response, handleResponse) {
+  Notifications.clearLastNotificationResponse();
+  const { identifier } = response.notification.request;
+  if (!identifier || identifier === (await AsyncStorage.getItem(LAUNCH_NOTIFICATION_KEY))) return;
+  handleResponse(response);
+  await AsyncStorage.setItem(LAUNCH_NOTIFICATION_KEY, identifier);
+}
 
 /** `shouldShow` and `onOpen` receive a push's data: `{ kind, alertId, userId, ...subject }`. */
 function subscribe({ shouldShow, onOpen }) {
@@ -25,7 +35,7 @@ function subscribe({ shouldShow, onOpen }) {
     onOpen(notification.request.content.data ?? {});
   };
   const launchResponse = Notifications.getLastNotificationResponse();
-  if (launchResponse) handleResponse(launchResponse);
+  if (launchResponse) handleLaunchResponseOnce(launchResponse, handleResponse);
   const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
   return () => {
     subscription.remove();

@@ -1,4 +1,5 @@
 import * as ImagePicker from 'expo-image-picker';
+import { addNetworkStateListener } from 'expo-network';
 import { act, screen } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 import { BackHandler, Platform, Share } from 'react-native';
@@ -86,4 +87,12 @@ test('a table goes to the share sheet as a picture', async () => {
   const sharedUrl =
     Platform.OS === 'ios' ? share.mock.lastCall[0].url : shareAsync.mock.lastCall[0];
   expect(sharedUrl).toBe('file:///table.png');
+});
+
+test('the network listener stays attached through an outage', async () => {
+  await renderApp('/');
+  const [handleNetworkState] = addNetworkStateListener.mock.lastCall;
+  await act(async () => handleNetworkState({ isConnected: false }));
+  expect(screen.getByText('Offline')).toBeOnTheScreen();
+  expect(addNetworkStateListener).toHaveBeenCalledTimes(1);
 });

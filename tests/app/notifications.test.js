@@ -7,7 +7,7 @@ import { pressControl, renderApp } from './support/renderApp';
 const DEVICE_PATH = 'deviceTokens/viewer_native-token';
 const BOOKING_DATA = { kind: 'fixture', fixtureId: 'match', alertId: 'alert1', userId: 'viewer' };
 
-const createNotification = (data) => ({ request: { content: { data } } });
+const createNotification = (data) => ({ request: { identifier: data.alertId, content: { data } } });
 
 async function tapNotification(data) {
   const [handleResponse] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
@@ -48,6 +48,16 @@ test('a tap opens the subject from a cold start', async () => {
   });
   await renderApp('/');
   expect(screen).toHavePathname('/fixtures/match');
+});
+
+test('the tap that launched the app is not replayed when the app is restored', async () => {
+  const response = { notification: createNotification(BOOKING_DATA) };
+  Notifications.getLastNotificationResponse.mockReturnValueOnce(response);
+  await renderApp('/');
+  screen.unmount();
+  Notifications.getLastNotificationResponse.mockReturnValueOnce(response);
+  await renderApp('/');
+  expect(screen).toHavePathname('/');
 });
 
 test('a tap on another account’s notification opens nothing', async () => {

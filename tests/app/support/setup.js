@@ -11,7 +11,7 @@ jest.mock('react-native-view-shot', () => ({
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: async () => ({ isConnected: true }),
-  addNetworkStateListener: () => ({ remove() {} }),
+  addNetworkStateListener: jest.fn(() => ({ remove() {} })),
 }));
 jest.mock('expo-localization', () => ({
   getCalendars: jest.fn(() => [{ timeZone: 'Europe/London' }]),
