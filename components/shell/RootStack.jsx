@@ -1,9 +1,11 @@
 import { Stack } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
+import { PATHS } from '../../constants/paths';
 import { useProfile, useSession } from '../../hooks/useSession';
 import { useSessionCleanup } from '../../hooks/useSessionCleanup';
 import { DataBoundary, Screen, Wordmark } from '../ui';
+import SuspendedScreen from './SuspendedScreen';
 
 const PRIVATE_ROUTES = [
   '(tabs)',
@@ -25,13 +27,23 @@ const PRIVATE_ROUTES = [
   ),
 ];
 
-/** On sign-out the navigator removes a screen one render after its profile is gone. */
-function ProfileGate({ children }) {
-  return useProfile() ? children : null;
+function ProfileGate({ routeName, children }) {
+  const profile = useProfile();
+  // On sign-out the navigator removes a screen one render after its profile is gone.
+  if (!profile) return null;
+  return profile.isSuspended && `/${routeName}` !== PATHS.deleteAccount ? (
+    <SuspendedScreen />
+  ) : (
+    children
+  );
 }
 
 function renderScreenLayout({ route, children }) {
-  return PRIVATE_ROUTES.includes(route.name) ? <ProfileGate>{children}</ProfileGate> : children;
+  return PRIVATE_ROUTES.includes(route.name) ? (
+    <ProfileGate routeName={route.name}>{children}</ProfileGate>
+  ) : (
+    children
+  );
 }
 
 export default function RootStack() {

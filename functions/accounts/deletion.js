@@ -3,7 +3,8 @@ import { assertRule } from '../../league/ruleViolation.js';
 import { emptySchema } from '../../league/schemas/accounts.js';
 import { MINUTE_MS } from '../../league/time.js';
 import { deleteImage } from '../images/attachments.js';
-import { anonymizeResults, deletePersonalData, leaveAllTournaments } from './deletionSteps.js';
+import { leaveAllTournaments } from '../roster/accountExit.js';
+import { anonymizeResults, deletePersonalData } from './deletionSteps.js';
 
 const MAX_SIGN_IN_AGE_MS = 10 * MINUTE_MS;
 

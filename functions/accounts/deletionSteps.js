@@ -1,10 +1,5 @@
 import chunk from 'lodash/chunk.js';
-import { getMembershipId } from '../../league/documentIds.js';
 import { DELETED_GAMER_TAG } from '../../league/gamerTags.js';
-import { isOwner } from '../../league/roles.js';
-import { chooseSuccessor } from '../../league/roster.js';
-import { endMembership, transferOwnership } from '../roster/memberships.js';
-import { finishTournament } from '../seasons/transitions.js';
 import { WRITE_BATCH_SIZE } from '../store/documentStore.js';
 import * as queries from '../store/queries.js';
 
@@ -18,36 +13,6 @@ const COLLECTIONS_KEYED_BY_USER = [
   'playerStats',
   'unreadCounts',
 ];
-
-async function replaceOwner(transaction, tournament) {
-  const otherIds = tournament.memberIds.filter((userId) => userId !== tournament.ownerId);
-  const memberships = await transaction.getDocuments(
-    'memberships',
-    otherIds.map((userId) => getMembershipId(tournament.id, userId)),
-  );
-  const successor = chooseSuccessor(memberships);
-  return successor
-    ? transferOwnership(transaction, tournament, successor.userId)
-    : finishTournament(transaction, tournament);
-}
-
-async function deleteMembership(transaction, membershipId) {
-  const membership = await transaction.getDocument('memberships', membershipId);
-  if (membership?.active) {
-    const stored = await transaction.getDocument('tournaments', membership.tournamentId);
-    const tournament = isOwner(stored, membership.userId)
-      ? await replaceOwner(transaction, stored)
-      : stored;
-    await endMembership(transaction, tournament, membership.userId, 'left');
-  }
-  transaction.deleteDocument('memberships', membershipId);
-}
-
-export async function leaveAllTournaments({ store }, userId) {
-  for (const membershipId of await store.findIds(queries.selectPlayerMemberships(userId))) {
-    await store.runTransaction((transaction) => deleteMembership(transaction, membershipId));
-  }
-}
 
 async function rewriteMatching(store, querySpec, rewriteDocument) {
   for (const ids of chunk(await store.findIds(querySpec), WRITE_BATCH_SIZE)) {
@@ -75,6 +40,7 @@ export async function anonymizeResults({ store }, userId) {
 
 export async function deletePersonalData({ store, push }, userId) {
   const querySpecs = [
+    queries.selectPlayerMemberships(userId),
     queries.selectPlayerDevices(userId),
     queries.selectAlertsMentioning(userId),
     queries.selectFollowsBy(userId),

@@ -86,6 +86,13 @@ async function clearProfileContent(transaction, userId) {
   });
 }
 
+async function suspendAccount(transaction, userId) {
+  const user = await transaction.getDocument('users', userId);
+  if (!user) return;
+  transaction.saveDocument('users', { ...user, isSuspended: true });
+  transaction.enqueueTask('leaveAllTournaments', [userId]);
+}
+
 async function resolveAbuseReport({ backend: { store }, user, input: { reportId, outcome } }) {
   const report = requireFound(
     await store.getDocument('abuseReports', reportId),
@@ -106,7 +113,7 @@ async function resolveAbuseReport({ backend: { store }, user, input: { reportId,
       );
   }
   if (outcome === 'suspend')
-    await store.updateIfExists('users', report.subjectId, { isSuspended: true });
+    await store.runTransaction((transaction) => suspendAccount(transaction, report.subjectId));
   await store.deleteDocument('abuseReports', reportId);
 }
 

@@ -4,6 +4,7 @@ import { deliverAlert } from '../alerts/delivery.js';
 import { escalateAbuseReports } from '../chat/reportEscalation.js';
 import { autoConfirmFixture, expireFixtureProposal, sendReminders } from '../fixtures/timers.js';
 import { deleteImageIfExpired } from '../images/attachments.js';
+import { leaveAllTournaments } from '../roster/accountExit.js';
 import { alertIfBlocked } from '../scheduler/blockedAlerts.js';
 import { scheduleFixtures, schedulePlayers } from '../scheduler/booking.js';
 import { completeSeasonSetup } from '../seasons/setup.js';
@@ -37,6 +38,7 @@ export const TASK_HANDLERS = {
   expireProposals: mapOverIds(expireFixtureProposal),
   completeSeasonSetups: mapOverIds(completeSeasonSetup),
   completeDeletions: mapOverIds(completeDeletion),
+  leaveAllTournaments: mapOverIds(leaveAllTournaments),
   alertIfBlocked: mapOverIds(alertIfBlocked),
   escalateAbuseReports: mapOverIds(escalateAbuseReports),
   deleteImages: mapOverIds(deleteImageIfExpired),

@@ -32,7 +32,6 @@ async function setRole(transaction, tournament, { input }) {
 async function handleTransferOwnership(transaction, tournament, { input }) {
   assertRule(!isOwner(tournament, input.userId), 'You already own this tournament.');
   await transferOwnership(transaction, tournament, input.userId);
-  addTournamentAlert(transaction, tournament, input.userId, 'You’re now the owner.');
 }
 
 async function moveMember(transaction, tournament, { input }) {

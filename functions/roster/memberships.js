@@ -2,6 +2,7 @@ import union from 'lodash/union.js';
 import without from 'lodash/without.js';
 import { getMembershipId } from '../../league/documentIds.js';
 import { assertRule } from '../../league/ruleViolation.js';
+import { addTournamentAlert } from '../alerts/addAlert.js';
 import { exitDivision } from './divisionMoves.js';
 
 /** Resolves to null for a player who never joined. */
@@ -37,6 +38,7 @@ export async function assignRole(transaction, tournament, userId, role) {
 
 export async function transferOwnership(transaction, tournament, userId) {
   const withoutOwner = await assignRole(transaction, tournament, tournament.ownerId, 'admin');
+  addTournamentAlert(transaction, tournament, userId, 'You’re now the owner.');
   return assignRole(transaction, withoutOwner, userId, 'owner');
 }
 

@@ -129,3 +129,16 @@ test('an account is deleted only after a password check', async ({ server, openP
   await ui.expectButton(page, 'Create account');
   expect(await server.store.getDocument('users', player.id)).toBeNull();
 });
+
+test('a suspended player is told, and can still reach account deletion', async ({
+  server,
+  openPlayerPage,
+}) => {
+  const player = await server.createPlayer('Suspended');
+  const page = await openPlayerPage(player, '/schedule');
+  await ui.expectText(page, 'No matches this week');
+  await server.store.mergeFields('users', player.id, { isSuspended: true });
+  await ui.expectText(page, 'This account is suspended');
+  await ui.tapButton(page, 'Delete account');
+  await ui.expectButton(page, 'Delete my account');
+});

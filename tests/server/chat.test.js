@@ -143,6 +143,21 @@ test('a suspended account is refused at once', async () => {
   await assertRefused(sender.callAction('openConversation', { userId: recipient.id }), /suspended/);
 });
 
+test('a suspended owner’s tournament passes to a member, who is told', async () => {
+  const {
+    server,
+    players: [owner, member],
+    getTournament,
+  } = await createDraft();
+  await member.callAction('reportProfile', { userId: owner.id, reason: 'Impersonation' });
+  const [{ id: reportId }] = await server.findDocuments('abuseReports');
+  const moderator = await createModerator(server);
+  await moderator.callAction('resolveAbuseReport', { reportId, outcome: 'suspend' });
+  await server.runDueWork();
+  assertFields(await getTournament(), { ownerId: member.id, memberIds: [member.id] });
+  assert.equal(member.listPushes('tournament').at(-1).body, 'You’re now the owner.');
+});
+
 test('a report passes to the moderators when its subject becomes an admin', async () => {
   const { server, sender, recipient, tournamentId, callAsOwner } = await createConversation();
   await recipient.callAction('reportMessage', {
