@@ -9,6 +9,7 @@ import * as queries from '../firebase/queries/tournaments';
 import { fetchCount } from '../firebase/reads';
 import { OPEN_STATUSES, UNPLAYED_STATUSES, UNRESOLVED_STATUSES } from '../league/fixtures/fixture';
 import { isMember } from '../league/roles';
+import { hasLonePlayer } from '../league/standings';
 import { QUARTER_HOUR_MS } from '../league/time';
 import { useFetchedData } from './useFetchedData';
 import { mapResult, useLiveData, useLivePages } from './useLiveData';
@@ -61,6 +62,9 @@ export function useAttentionLists(tournament, pageSize) {
     overdue: useLivePages(selectOverdueFixtures(season, now), pageSize),
     blocked: useLivePages(selectBlockedFixtures(season), pageSize),
     unavailable: tournament.status === 'finished' ? { data: [] } : unavailable,
+    loneDivisions: mapResult(useStandings(tournament), (tables) =>
+      tournament.status === 'active' ? tables.filter(hasLonePlayer) : [],
+    ),
     abuseReports: useLivePages(selectAbuseReports(tournament.id), pageSize),
   };
 }

@@ -78,6 +78,8 @@ export function buildRows({ entrants, results, adjustments = [] }) {
 
 export const listActiveIds = (rows) => rows.filter((row) => row.isActive).map((row) => row.userId);
 
+export const hasLonePlayer = (table) => listActiveIds(table.rows).length === 1;
+
 /** Adds `zone` ('promotion', 'relegation' or null) to each row. Promotion takes precedence. */
 export function assignZones(rows, tier, { divisionCount, promoteCount }) {
   const activeIds = listActiveIds(rows);

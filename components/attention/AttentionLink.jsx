@@ -9,6 +9,7 @@ const TOPICS_BY_LIST = {
   disputed: 'disputes',
   abuseReports: 'reported messages',
   unavailable: 'missing availability',
+  loneDivisions: 'a player with no opponent',
   overdue: 'overdue matches',
   blocked: 'unbooked matches',
 };

@@ -5,6 +5,7 @@ import { useAttentionLists } from '../../hooks/useTournaments';
 import FixtureCard from '../fixtures/FixtureCard';
 import AbuseReportCard from '../moderation/AbuseReportCard';
 import { Button, DataBoundary, EmptyState, PagedSection } from '../ui';
+import LonePlayerCard from './LonePlayerCard';
 import UnavailableMemberRow from './UnavailableMemberRow';
 
 const PAGE_SIZE = 5;
@@ -44,6 +45,11 @@ export default function AttentionList({ tournament }) {
             title="No availability"
             result={lists.unavailable}
             renderItem={(membership) => <UnavailableMemberRow membership={membership} />}
+          />
+          <PagedSection
+            title="Alone in a division"
+            result={lists.loneDivisions}
+            renderItem={(table) => <LonePlayerCard tournament={tournament} table={table} />}
           />
           <PagedSection title="Overdue matches" result={lists.overdue} renderItem={renderFixture} />
           <PagedSection

@@ -3,8 +3,9 @@ import { View } from 'react-native';
 import { tw } from '../../constants/theme';
 import { useProfile } from '../../hooks/useSession';
 import { isAdmin } from '../../league/roles';
+import { hasLonePlayer } from '../../league/standings';
 import ChampionBanner from '../seasons/ChampionBanner';
-import { AppText, Card, IconButton, SheetTrigger } from '../ui';
+import { AppText, Card, IconButton, Notice, SheetTrigger } from '../ui';
 import ShareTableMenu from './ShareTableMenu';
 import StandingRow from './StandingRow';
 import TableFooter from './TableFooter';
@@ -74,6 +75,12 @@ export default function DivisionTable({ tournament, table }) {
           style={tw`absolute right-3 top-3`}
         />
       </View>
+      {tournament.status === 'active' && !table.isFinal && hasLonePlayer(table) && (
+        <Notice
+          tone="warning"
+          message={`${table.divisionName} has no matches until another player joins it or is moved there.`}
+        />
+      )}
     </>
   );
 }

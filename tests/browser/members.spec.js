@@ -116,3 +116,15 @@ test('an adjustment is undone from the table', async ({ server, openPlayerPage }
   await ui.tapButtons(page, 'Undo', 'Undo adjustment');
   await ui.expectButton(page, new RegExp(`${owner.gamerTag}, 0 points`));
 });
+
+test('a late joiner who is alone in a division needs attention', async ({
+  server,
+  openPlayerPage,
+}) => {
+  const league = await createActiveLeague({ server, playerCount: 4, divisionCount: 2 });
+  const joiner = await server.createPlayer('Late');
+  await joiner.callAction('joinTournament', { code: league.code });
+  const page = await openTournament(openPlayerPage, league);
+  await ui.tapButtons(page, /a player with no opponent/, /Has no opponent in Division 1/);
+  await ui.expectButton(page, 'Move to another division');
+});
