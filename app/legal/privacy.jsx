@@ -10,7 +10,7 @@ export default function PrivacyScreen() {
     'Who processes it':
       'Your data is stored with Google Firebase. Notifications travel through Google on Android and Apple on iPhone.',
     'Deleting it':
-      'Deleting your account removes your profile, gamer tag, avatar, availability, follows and notification addresses. Confirmed results, their screenshots and the messages you sent stay for the other players, under “Deleted player”. You can delete any of your messages first.',
+      'Deleting your account removes your profile, gamer tag, avatar, availability, follows and notification addresses. Your results, screenshots and sent messages stay for the other players, under “Deleted player”. You can remove any of your screenshots and messages first.',
     'Your rights': `To get a copy of your data, correct it or object to its use, write to ${supportEmail}.`,
   };
   return <LegalDocument title="Privacy policy" paragraphsByHeading={paragraphsByHeading} />;

@@ -18,7 +18,7 @@ export default function DeleteAccountScreen() {
             icon="archive"
             tone="neutral"
             title="Kept"
-            subtitle="Your confirmed results and sent messages, under “Deleted player”."
+            subtitle="Your results, screenshots and sent messages, under “Deleted player”."
           />
           <ListRow
             icon="key"

@@ -12,6 +12,7 @@ const imageIds = z.array(documentId, SCREENSHOT_MESSAGE).check(
 );
 
 export const fixtureIdSchema = z.object({ fixtureId: documentId });
+export const evidenceIdSchema = z.object({ evidenceId: documentId });
 export const scoreSchema = z.extend(fixtureIdSchema, { homeGoals: goals, awayGoals: goals });
 export const setResultSchema = z.extend(scoreSchema, { isWalkover: z.optional(z.boolean()) });
 

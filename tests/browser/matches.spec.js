@@ -151,3 +151,10 @@ test('an open proposal does not hide check-in', async ({ server, openPlayerPage 
   await home.callAction('proposeTime', { fixtureId, kickOff: '2027-01-13T20:00:00Z' });
   await ui.expectButton(await openPlayerPage(away, `/fixtures/${fixtureId}`), 'I’m here');
 });
+
+test('a player removes their own screenshot', async ({ server, openPlayerPage }) => {
+  const { home, fixtureId } = await createReportedMatch({ server });
+  const page = await openPlayerPage(home, `/fixtures/${fixtureId}`);
+  await ui.tapButtons(page, /^Remove the screenshot/, 'Remove screenshot');
+  await ui.expectText(page, `Removed by ${home.gamerTag}`);
+});

@@ -5,8 +5,8 @@ import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
 import { executeAction } from '../../functions/api/executeAction.js';
 import { saveImageAction } from '../../functions/images/saveImage.js';
-import { LIMITS } from '../../league/limits.js';
-import { assertRefused } from '../support/assertions.js';
+import { LIMITS, RATE_LIMITS } from '../../league/limits.js';
+import { assertFields, assertRefused } from '../support/assertions.js';
 import { createReportedMatch } from '../support/scenarios.js';
 import { TestServer } from '../support/testServer.js';
 
@@ -108,3 +108,30 @@ test('evidence cannot become an avatar, whose replacement would delete it', asyn
     /in use elsewhere/,
   );
 });
+
+test('an upload beyond the hourly limit is refused', async () => {
+  const { server, player } = await uploadBytes(await createPicture().png().toBuffer());
+  const counters = await server.findDocuments('rateLimits');
+  const { id } = counters.find((counter) => counter.id.includes('_upload_'));
+  await server.store.mergeFields('rateLimits', id, { count: RATE_LIMITS.upload.maxCount });
+  await assertRefused(
+    executeAction(server, saveImageAction, { auth: player.auth, data: { base64: 'AAAA' } }),
+    { code: 'resource-exhausted' },
+  );
+});
+
+for (const role of ['uploader', 'admin', 'moderator']) {
+  test(`the ${role} can delete a screenshot, and is recorded`, async () => {
+    const { server, home, owner } = await createReportedMatch();
+    const moderator = await server.createPlayer('Moderator');
+    await server.store.mergeFields('moderators', moderator.id, {});
+    const [{ id: evidenceId }] = await server.findDocuments('resultEvidence');
+    const remover = { uploader: home, admin: owner, moderator }[role];
+    await remover.callAction('removeEvidence', { evidenceId });
+    assert.deepEqual(await server.findDocuments('images'), []);
+    assertFields(await server.store.getDocument('resultEvidence', evidenceId), {
+      imageUrl: null,
+      removedBy: remover.id,
+    });
+  });
+}

@@ -19,6 +19,8 @@ await member.callAction('reportMessage', {
 });
 const [{ id: reportId }] = await server.findDocuments('abuseReports');
 
+const [{ id: evidenceId }] = await server.findDocuments('resultEvidence');
+
 const CALLERS = {
   owner,
   admin,
@@ -35,6 +37,7 @@ const INPUT = {
   tournamentId,
   code,
   reportId,
+  evidenceId,
   userId: home.id,
   otherUserId: away.id,
   divisionId: `${tournamentId}-1`,
@@ -72,6 +75,7 @@ const POLICIES = [
       'voidFixture',
       'rescheduleFixture',
       'resolveAbuseReport',
+      'removeEvidence',
     ],
   },
   {
