@@ -117,6 +117,7 @@ export function describeHistoryEntry(entry, actorTag, timeZone) {
     voided: `${actorTag} voided the match`,
     playerLeft: 'Void: a player left the division',
     playerReturned: 'Reopened: the player came back',
+    proposalWithdrawn: `${actorTag} withdrew a proposed time`,
     proposalExpired: 'A proposed time expired',
     seasonClosed: 'Void: the season closed first',
   };

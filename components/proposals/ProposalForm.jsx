@@ -1,11 +1,11 @@
 import { getFixturePath } from '../../constants/paths';
 import { goBack } from '../../utils/navigation';
-import { ActionButton, Section } from '../ui';
+import { ActionButton, AppText, Section } from '../ui';
 import KickOffForm from './KickOffForm';
 import SuggestionList from './SuggestionList';
 
 export default function ProposalForm({ context }) {
-  const { fixture } = context;
+  const { fixture, now } = context;
   const closeScreen = () => goBack(getFixturePath(fixture.id));
   return (
     <>
@@ -21,6 +21,11 @@ export default function ProposalForm({ context }) {
       <Section title="Pick your own">
         <KickOffForm context={context} action="proposeTime" submitLabel="Send proposal" />
       </Section>
+      {fixture.scheduledAt > now && (
+        <AppText variant="meta">
+          When a match is put off, nothing new is booked on its old day for the player who asked.
+        </AppText>
+      )}
     </>
   );
 }

@@ -2,6 +2,7 @@ import { logger } from 'firebase-functions/logger';
 import keyBy from 'lodash/keyBy.js';
 import partition from 'lodash/partition.js';
 import uniq from 'lodash/uniq.js';
+import zipWith from 'lodash/zipWith.js';
 import moment from 'moment-timezone';
 import { isInOpenSeason } from '../../league/fixtures/fixture.js';
 import { parseAvailability } from '../../league/scheduling/availability.js';
@@ -12,6 +13,15 @@ const isValidTournament = (tournament) =>
 const isValidPlayer = (player) =>
   Array.isArray(player.bookings) && moment.tz.zone(String(player.timeZone));
 
+function createPlayerInput(calendar, availabilityDocument) {
+  const availability = parseAvailability(availabilityDocument);
+  const postponedRanges = (calendar?.postponedDates ?? []).map((date) => ({
+    from: date,
+    to: date,
+  }));
+  return { ...calendar, ...availability, away: [...availability.away, ...postponedRanges] };
+}
+
 /** The planner's input for `fixtures`. A fixture that depends on a corrupt document is skipped. */
 export async function loadPlanningInput(reader, fixtures, now) {
   const playerIds = uniq(fixtures.flatMap((fixture) => fixture.playerIds));
@@ -20,10 +30,7 @@ export async function loadPlanningInput(reader, fixtures, now) {
     reader.getDocuments('calendars', playerIds),
     reader.getDocuments('availabilitySlots', playerIds),
   ]);
-  const players = calendars.map((calendar, index) => ({
-    ...calendar,
-    ...parseAvailability(availabilities[index]),
-  }));
+  const players = zipWith(calendars, availabilities, createPlayerInput);
   const playersById = keyBy(players.filter(isValidPlayer), 'id');
   const tournamentsById = keyBy(tournaments.filter(isValidTournament), 'id');
 

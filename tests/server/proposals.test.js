@@ -6,7 +6,7 @@ import { assertFields, assertRefused } from '../support/assertions.js';
 import { NOW, SEED, toIso } from '../support/defaults.js';
 import { assertInvariants } from '../support/invariants.js';
 import { createRandom, WORLD_ZONES } from '../support/random.js';
-import { createActiveLeague, createBookedMatch } from '../support/scenarios.js';
+import { createActiveLeague, createBookedMatch, TUESDAY_EVENING } from '../support/scenarios.js';
 import { TestServer } from '../support/testServer.js';
 
 const BOOKED_AT = Date.parse('2027-01-12T20:00Z');
@@ -72,6 +72,35 @@ test('a withdrawn proposal cannot be accepted', async () => {
   const { home, away, acceptance } = await createProposal();
   await home.callAction('withdrawProposal', acceptance);
   await assertRefused(away.callAction('answerProposal', acceptance), /withdrawn/);
+});
+
+test('the opponent is told of a withdrawn proposal', async () => {
+  const { server, home, away, fixtureId } = await createProposal();
+  await server.runDueWork();
+  await home.callAction('withdrawProposal', { fixtureId });
+  await server.runDueWork();
+  assert.match(away.listPushes('proposal').at(-1).title, /withdrew their proposed time/);
+});
+
+/** The kick-offs of the owner's matches against `home` and `away`, once the owner is free on Tuesdays. */
+async function bookOwnerFixtures({ owner, home, away, findFixture }) {
+  await owner.saveAvailability(TUESDAY_EVENING);
+  const fixtures = [await findFixture(owner, home), await findFixture(owner, away)];
+  return fixtures.map((fixture) => formatKickOff(fixture.scheduledAt, 'UTC'));
+}
+
+test('the day of a postponed match is refilled only for the player who did not ask', async () => {
+  const match = await createProposal();
+  await match.away.callAction('answerProposal', match.acceptance);
+  assert.deepEqual(await bookOwnerFixtures(match), ['Tue 19 Jan, 20:00', 'Tue 12 Jan, 20:00']);
+});
+
+test('a counter-proposal does not change who asked to postpone', async () => {
+  const match = await createProposal();
+  const counter = { ...match.acceptance, kickOff: '2027-01-14T21:00:00Z' };
+  await match.away.callAction('proposeTime', counter);
+  await match.home.callAction('answerProposal', counter);
+  assert.deepEqual(await bookOwnerFixtures(match), ['Tue 19 Jan, 20:00', 'Tue 12 Jan, 20:00']);
 });
 
 test('a proposal expires after 48 hours', async () => {

@@ -182,3 +182,10 @@ test('a replay is refused after the deadline', async () => {
   server.now = Date.parse('2027-04-02');
   await assertRefused(callAsOwner('rescheduleFixture', { fixtureId }), /deadline has passed/);
 });
+
+test('a new time for a reported match is announced as a replay', async () => {
+  const { server, home, fixtureId, callAsOwner } = await createReportedMatch();
+  await callAsOwner('rescheduleFixture', { fixtureId, kickOff: '2027-01-13T20:00:00Z' });
+  await server.runDueWork();
+  assert.equal(home.listPushes('fixture').at(-1).title, 'An admin ordered a replay');
+});

@@ -37,6 +37,34 @@ test('a player who asked to move the match cannot claim', async () => {
   await assertRefused(callActionAt('20:15', home, 'claimWalkover'), /asked to move/);
 });
 
+async function createWithdrawnProposal(withdrawalTime) {
+  const match = await createMatchDay();
+  const { home, fixtureId, callActionAt } = match;
+  await home.callAction('proposeTime', { fixtureId, kickOff: '2027-01-13T20:00:00Z' });
+  await callActionAt(withdrawalTime, home, 'withdrawProposal');
+  await callActionAt('20:10', home, 'checkIn');
+  return match;
+}
+
+test('a player who withdrew a proposal within 2 hours of kick-off cannot claim', async () => {
+  const { home, callActionAt } = await createWithdrawnProposal('18:01');
+  await assertRefused(callActionAt('20:15', home, 'claimWalkover'), /withdrew/);
+});
+
+test('a player who withdrew a proposal 2 hours before kick-off can claim', async () => {
+  const { home, callActionAt, getFixture } = await createWithdrawnProposal('18:00');
+  await callActionAt('20:15', home, 'claimWalkover');
+  assert.equal((await getFixture()).isWalkover, true);
+});
+
+test('a player whose report blocked the opponent’s check-in cannot claim', async () => {
+  const { home, score, callActionAt } = await createMatchDay();
+  await callActionAt('19:50', home, 'checkIn');
+  await home.callAction('reportResult', { ...score, imageIds: [await home.createImage()] });
+  await callActionAt('20:16', home, 'withdrawReport');
+  await assertRefused(callActionAt('20:17', home, 'claimWalkover'), /withdrew/);
+});
+
 test('a claim is refused before 15 minutes have passed', async () => {
   const { home, callActionAt } = await createMatchDay();
   await callActionAt('20:00', home, 'checkIn');
