@@ -28,4 +28,9 @@ const defineProject = (platform) => ({
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
 });
 
-module.exports = { projects: ['ios', 'android'].map(defineProject), testTimeout: 180_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(defineProject),
+  testTimeout: 180_000,
+  // One worker per platform. The default would use a single worker on two cores.
+  maxWorkers: 2,
+};
