@@ -5,8 +5,6 @@ import { expect, test } from './support/fixtures.js';
 import { dragByTouch, getCellCenter } from './support/gestures.js';
 import * as ui from './support/interactions.js';
 
-const findPaintedCells = (page) => page.getByRole('checkbox', { name: /\d\d:\d\d/, checked: true });
-
 test('a swipe scrolls the grid and paints nothing', async ({ server, openPlayerPage }) => {
   const page = await openPlayerPage(await server.createPlayer('Painter'), '/availability');
   const before = await getCellCenter(page, 'Tuesday 19:00');
@@ -14,7 +12,7 @@ test('a swipe scrolls the grid and paints nothing', async ({ server, openPlayerP
   await expect
     .poll(async () => (await ui.findCheckbox(page, 'Tuesday 19:00').boundingBox()).y)
     .toBeGreaterThan(before.y);
-  await expect(findPaintedCells(page)).toHaveCount(0);
+  await expect(ui.findPaintedCells(page)).toHaveCount(0);
 });
 
 test('a hold and drag from 20:00 to 21:30 paints exactly four slots', async ({
@@ -23,7 +21,7 @@ test('a hold and drag from 20:00 to 21:30 paints exactly four slots', async ({
 }) => {
   const page = await openPlayerPage(await server.createPlayer('Painter'), '/availability');
   await dragByTouch(page, 'Tuesday 20:00', 'Tuesday 21:30');
-  await expect(findPaintedCells(page)).toHaveCount(4);
+  await expect(ui.findPaintedCells(page)).toHaveCount(4);
 });
 
 test('a mouse drag from a painted slot erases', async ({ server, openPlayerPage }) => {
@@ -34,7 +32,7 @@ test('a mouse drag from a painted slot erases', async ({ server, openPlayerPage 
   await page.mouse.down();
   await page.mouse.move(target.x, target.y, { steps: 4 });
   await page.mouse.up();
-  await expect(findPaintedCells(page)).toHaveCount(40 - 6);
+  await expect(ui.findPaintedCells(page)).toHaveCount(40 - 6);
 });
 
 test('at 360 points, Sunday 23:30 toggles alone under visible day headings', async ({
@@ -43,7 +41,7 @@ test('at 360 points, Sunday 23:30 toggles alone under visible day headings', asy
 }) => {
   const page = await openPlayerPage(await server.createPlayer('Painter'), '/availability');
   await ui.findCheckbox(page, 'Sunday 23:30').tap();
-  await expect(findPaintedCells(page)).toHaveAccessibleName('Sunday 23:30');
+  await expect(ui.findPaintedCells(page)).toHaveAccessibleName('Sunday 23:30');
   await expect(ui.findText(page, /^Sun$/)).toBeInViewport();
 });
 

@@ -69,20 +69,21 @@ export async function createDraft({
   return createLeagueHandle(server, members, created);
 }
 
-export async function createActiveLeague(options) {
-  const league = await createDraft(options);
+/** Activates a draft and books what can be booked. Returns `league`. */
+export async function startSeason(league) {
   await league.callAsOwner('activateTournament');
   await league.server.runDueWork();
   return league;
 }
+
+export const createActiveLeague = async (options) => startSeason(await createDraft(options));
 
 /** Two players with a match on Tuesday 2027-01-12 at 20:00Z. The owner is a third player. */
 export async function createBookedMatch(options) {
   const league = await createDraft({ playerCount: 3, ...options });
   const [first, second] = league.players.slice(-2);
   for (const player of [first, second]) await player.saveAvailability(TUESDAY_EVENING);
-  await league.callAsOwner('activateTournament');
-  await league.server.runDueWork();
+  await startSeason(league);
   const { id: fixtureId, homeId } = await league.findFixture(first, second);
   const [home, away] = homeId === first.id ? [first, second] : [second, first];
   const getFixture = () => league.server.store.getDocument('fixtures', fixtureId);

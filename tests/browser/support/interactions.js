@@ -6,6 +6,8 @@ const findByRole = (scope, role, name) => scope.getByRole(role, { name, exact: t
 
 export const findButton = (scope, name) => findByRole(scope, 'button', name);
 export const findCheckbox = (scope, name) => findByRole(scope, 'checkbox', name);
+export const findPaintedCells = (page) =>
+  page.getByRole('checkbox', { name: /\d\d:\d\d/, checked: true });
 export const findField = (page, label) =>
   page.getByLabel(label, { exact: true }).filter({ visible: true });
 export const findText = (page, text) => page.getByText(text).filter({ visible: true }).first();
