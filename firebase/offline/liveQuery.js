@@ -6,10 +6,10 @@ import { Observable } from './observable';
 const IDLE_TIMEOUT_MS = 60_000;
 const RETRY_DELAY_MS = 10_000;
 
-/** One shared listener with its offline mirror. State is `{ data, error }`; `data` starts undefined. */
+/** One shared listener with its offline mirror. State is `{ data, error }`. */
 export class LiveQuery extends Observable {
-  constructor({ subscribeToServer, mirrorEntry, onStatusChange, onIdle }) {
-    super({ data: undefined, error: null });
+  constructor({ initialData, subscribeToServer, mirrorEntry, onStatusChange, onIdle }) {
+    super({ data: initialData, error: null });
     Object.assign(this, { subscribeToServer, mirrorEntry, onStatusChange, onIdle });
   }
 

@@ -51,8 +51,20 @@ export class LiveStore extends Observable {
       : entry;
   }
 
+  /** A document that a loaded list contains opens at once, and offline too. */
+  findListedDocument({ collection, id }) {
+    return [...this.queriesByKey]
+      .filter(
+        ([key, query]) =>
+          Array.isArray(query.state.data) && JSON.parse(key).collection === collection,
+      )
+      .flatMap(([, query]) => query.state.data)
+      .find((document) => document.id === id);
+  }
+
   createQuery(key, spec) {
     const query = new LiveQuery({
+      initialData: spec.id ? this.findListedDocument(spec) : undefined,
       subscribeToServer: (onData, onError) => this.subscribeToData(spec, onData, onError),
       mirrorEntry: this.getMirrorEntry(key, spec),
       // Any other listener may start from the cache while online, so only the profile's counts.

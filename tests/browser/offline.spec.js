@@ -48,6 +48,14 @@ test('saving availability is disabled offline and enabled on reconnection', asyn
   await expect(ui.findButton(page, 'Save')).toBeEnabled();
 });
 
+test('a match listed on Home opens offline', async ({ server, openPlayerPage }) => {
+  const page = await openPlayerPage((await createBookedMatch({ server })).home);
+  await ui.expectButton(page, /Test League Scheduled/);
+  await ui.restartWithoutBackend(page);
+  await ui.tapButton(page, /Test League Scheduled/);
+  await ui.expectText(page, 'Booked for Tue 12 Jan, 20:00');
+});
+
 test('reporting is disabled offline', async ({ server, openPlayerPage }) => {
   const { home, fixtureId } = await createBookedMatch({ server });
   const page = await openPlayerPage(home, `/fixtures/${fixtureId}/report`);
