@@ -28,7 +28,9 @@ export const OUTCOME_COLORS = { W: 'green-700', D: 'gray-500', L: 'red-700' };
 
 export const TAB_BAR = { height: 64, margin: 12 };
 
-/** A header's title and action share one line, even at the largest text size. */
+export const MAX_FONT_SCALE = 1.6;
+
+/** A header doesn't scroll, so at the largest text size it must leave room for the content. */
 export const MAX_HEADER_FONT_SCALE = 1.15;
 
 export const GRID_ROW_HEIGHT = 36;

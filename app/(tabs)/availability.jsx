@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import AvailabilityEditor from '../../components/availability/AvailabilityEditor';
 import { Button, DataBoundary, Screen } from '../../components/ui';
 import { PATHS } from '../../constants/paths';
-import { MAX_HEADER_FONT_SCALE } from '../../constants/theme';
 import { useAvailability } from '../../hooks/useAvailability';
 
 export default function AvailabilityScreen() {
@@ -17,7 +16,6 @@ export default function AvailabilityScreen() {
           icon="airplane"
           variant="onDarkSecondary"
           isCompact
-          maxFontScale={MAX_HEADER_FONT_SCALE}
           onPress={() => router.push(PATHS.awayAndPace)}
         />
       }

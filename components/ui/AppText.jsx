@@ -1,5 +1,7 @@
+import { use } from 'react';
 import { Text } from 'react-native';
 import { tw } from '../../constants/theme';
+import { MaxFontScaleContext } from '../../context/maxFontScale';
 
 const CLASSES_BY_VARIANT = {
   display: 'font-display text-3xl text-gray-900',
@@ -13,16 +15,11 @@ const CLASSES_BY_VARIANT = {
 };
 
 /** `color` is a theme colour name, such as "green-700". */
-export default function AppText({
-  variant = 'body',
-  color,
-  maxFontSizeMultiplier = 1.6,
-  style,
-  ...textProps
-}) {
+export default function AppText({ variant = 'body', color, style, ...textProps }) {
+  const maxFontScale = use(MaxFontScaleContext);
   return (
     <Text
-      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[tw.style('min-w-0', CLASSES_BY_VARIANT[variant], color && `text-${color}`), style]}
     />

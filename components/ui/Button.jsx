@@ -21,7 +21,6 @@ export default function Button({
   isCompact,
   isBusy,
   disabled,
-  maxFontScale,
   style,
   ...touchableProps
 }) {
@@ -47,12 +46,7 @@ export default function Button({
       ) : (
         icon && <Icon name={icon} color={color} />
       )}
-      <AppText
-        variant="strong"
-        maxFontSizeMultiplier={maxFontScale}
-        color={color}
-        style={tw`shrink text-center font-heading`}
-      >
+      <AppText variant="strong" color={color} style={tw`shrink text-center font-heading`}>
         {label}
       </AppText>
     </Touchable>

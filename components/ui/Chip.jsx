@@ -11,7 +11,7 @@ export default function Chip({ label, icon, role = 'button', isSelected = false,
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
-      style={tw`min-h-11 max-w-full justify-center`}
+      style={tw`min-h-11 max-w-full justify-center py-0.5`}
     >
       <View
         style={tw.style(

@@ -1,11 +1,11 @@
 import { TextInput } from 'react-native';
-import { tw } from '../../constants/theme';
+import { MAX_FONT_SCALE, tw } from '../../constants/theme';
 
 export default function Input({ isInvalid, style, ...inputProps }) {
   return (
     <TextInput
       placeholderTextColor={tw.color('gray-500')}
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...inputProps}
       style={[
         tw.style(

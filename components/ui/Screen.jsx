@@ -1,71 +1,16 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_HEADER_FONT_SCALE, tw } from '../../constants/theme';
-import { goBack } from '../../utils/navigation';
-import AppText from './AppText';
-import IconButton from './IconButton';
+import { MaxFontScaleContext } from '../../context/maxFontScale';
 import OfflineBanner from './OfflineBanner';
+import ScreenHeader from './ScreenHeader';
 
-const GRADIENT_COLORS = ['rgba(0, 0, 0, 0)', 'rgba(0, 0, 0, 0.35)'];
-
-/** The header and the rounded sheet beneath it. `title` is a string or an element. */
-export default function Screen({
-  title,
-  subtitle,
-  colorHex,
-  isTab,
-  actions,
-  headerContent,
-  children,
-}) {
-  const insets = useSafeAreaInsets();
+/** The header and the rounded sheet beneath it. */
+export default function Screen({ children, ...headerProps }) {
   return (
     <View style={tw`flex-1 bg-gray-50`}>
-      <View
-        role="banner"
-        style={tw.style('pb-6', {
-          paddingTop: insets.top,
-          backgroundColor: colorHex ?? tw.color('green-900'),
-        })}
-      >
-        {colorHex && (
-          <LinearGradient
-            colors={GRADIENT_COLORS}
-            start={[0, 0]}
-            end={[1, 1]}
-            style={tw`absolute inset-0`}
-          />
-        )}
-        <View style={tw`min-h-17 flex-row items-center gap-3 px-4 py-3`}>
-          {!isTab && (
-            <IconButton icon="arrow-back" label="Back" variant="onDark" onPress={goBack} />
-          )}
-          <View style={tw`flex-1`}>
-            {typeof title === 'string' ? (
-              <AppText
-                variant="title"
-                color="white"
-                role="heading"
-                numberOfLines={2}
-                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-                style={tw.style(isTab ? 'text-2xl' : 'leading-6')}
-              >
-                {title}
-              </AppText>
-            ) : (
-              title
-            )}
-            {subtitle && (
-              <AppText variant="meta" color="white" numberOfLines={1}>
-                {subtitle}
-              </AppText>
-            )}
-          </View>
-          {actions && <View style={tw`flex-row gap-2`}>{actions}</View>}
-        </View>
-        {headerContent && <View style={tw`px-4 pb-4`}>{headerContent}</View>}
-      </View>
+      <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
+        <ScreenHeader {...headerProps} />
+      </MaxFontScaleContext>
       <View role="main" style={tw`-mt-6 flex-1 overflow-hidden rounded-t-3xl bg-gray-50`}>
         <OfflineBanner />
         {children}

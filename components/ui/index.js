@@ -35,7 +35,6 @@ export { default as SearchInput } from './SearchInput';
 export { default as Section } from './Section';
 export { default as Segmented } from './Segmented';
 export { default as SelectChip } from './SelectChip';
-export { default as Sheet } from './Sheet';
 export { default as SheetTrigger } from './SheetTrigger';
 export { default as Stepper } from './Stepper';
 export { default as SubmitButton } from './SubmitButton';
