@@ -58,6 +58,7 @@ export function useMessages(conversationId) {
 
   return {
     ...result,
+    isHistoryLoaded: stored !== undefined,
     // Offline with nothing mirrored, the thread still accepts messages.
     data:
       stored || (isOffline && !result.error) ? [...queued.reverse(), ...(stored ?? [])] : undefined,

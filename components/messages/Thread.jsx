@@ -19,6 +19,15 @@ const toGiftedMessage = (message) => ({
   user: { _id: message.senderId },
 });
 
+function describeEmptyThread(isHistoryLoaded, isGroup) {
+  if (!isHistoryLoaded)
+    return { title: 'Messages load when you’re online', message: 'You can write one now.' };
+  return {
+    title: 'No messages yet',
+    message: `Only ${isGroup ? 'members' : 'the two of you'} can read this chat.`,
+  };
+}
+
 // MessageBubble draws the day headings, in the profile's time zone rather than the device's.
 const renderNothing = () => null;
 
@@ -49,12 +58,7 @@ export default function Thread({ conversationId, isGroup, canModerate, lockReaso
         <View style={tw`absolute inset-x-0`}>
           <EmptyState
             icon="chatbubbles"
-            title="No messages yet"
-            message={
-              isGroup
-                ? 'Only members can read this chat.'
-                : 'Only the two of you can read this chat.'
-            }
+            {...describeEmptyThread(result.isHistoryLoaded, isGroup)}
           />
         </View>
       )}

@@ -40,7 +40,7 @@ export default function AbuseReportCard({ report, canSuspend }) {
       {canSuspend &&
         renderDecision('suspend', {
           label: 'Suspend account',
-          message: `${removal.message} ${gamerTag} can no longer play or post.`,
+          message: `${removal.message} ${gamerTag} leaves every tournament and can no longer play or post.`,
         })}
       <ActionButton
         label="Dismiss"

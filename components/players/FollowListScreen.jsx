@@ -3,7 +3,7 @@ import { useFollowPages, usePlayer } from '../../hooks/usePlayers';
 import { EmptyState, ListBody, Screen } from '../ui';
 import PlayerRow from './PlayerRow';
 
-export default function FollowListScreen({ direction, title, emptyTitle }) {
+export default function FollowListScreen({ direction, title, emptyTitle, emptyMessage }) {
   const { userId } = useLocalSearchParams();
   const player = usePlayer(userId).data;
   const players = useFollowPages(userId, direction);
@@ -13,13 +13,7 @@ export default function FollowListScreen({ direction, title, emptyTitle }) {
         isFlush
         result={players}
         renderItem={({ id }) => <PlayerRow userId={id} />}
-        emptyState={
-          <EmptyState
-            icon="people"
-            title={emptyTitle}
-            message="Follow a player on their profile to see their matches on Home."
-          />
-        }
+        emptyState={<EmptyState icon="people" title={emptyTitle} message={emptyMessage} />}
       />
     </Screen>
   );

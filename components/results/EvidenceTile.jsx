@@ -5,7 +5,7 @@ import { usePlayerSummary } from '../../hooks/usePlayers';
 import { formatScore, getGamerTag } from '../../league/fixtures/fixture';
 import { AppText, ConfirmTrigger, Icon, ImageViewer, Thumbnail, Touchable } from '../ui';
 
-const PICTURE_CLASSES = 'mb-1 min-h-20 overflow-hidden rounded-xl bg-gray-200';
+const PICTURE_CLASSES = 'mb-1 min-h-20 justify-center overflow-hidden rounded-xl bg-gray-200';
 
 function EvidencePicture({ imageUrl, label }) {
   const [isOpen, setIsOpen] = useState(false);
@@ -14,8 +14,9 @@ function EvidencePicture({ imageUrl, label }) {
       <Touchable
         aria-label={label}
         onPress={() => setIsOpen(true)}
-        style={tw.style(PICTURE_CLASSES)}
+        style={tw.style(PICTURE_CLASSES, 'items-center')}
       >
+        <Icon name="image-outline" size={28} color="gray-500" />
         <Thumbnail imageUrl={imageUrl} />
         <View style={tw`absolute bottom-1 right-1 rounded-md bg-black/60 p-1`}>
           <Icon name="expand" size={14} color="white" />
@@ -29,7 +30,7 @@ function EvidencePicture({ imageUrl, label }) {
 function RemovalNote({ removerId }) {
   const { gamerTag } = usePlayerSummary(removerId);
   return (
-    <View style={tw.style(PICTURE_CLASSES, 'justify-center p-2')}>
+    <View style={tw.style(PICTURE_CLASSES, 'p-2')}>
       <AppText variant="meta" color="gray-700">
         Removed by {gamerTag}
       </AppText>

@@ -16,7 +16,7 @@ export default function ReportForm({ context: { fixture } }) {
   return (
     <>
       <Card>
-        <ScoreFields form={form} fixture={fixture} />
+        <ScoreFields form={form} fixture={fixture} label="Final score" />
       </Card>
       <FormControl
         as={ScreenshotPicker}

@@ -34,13 +34,13 @@ function describeOutcome(fixture, homeGoals, awayGoals) {
   return `${homeGoals > awayGoals ? fixture.homeGamerTag : fixture.awayGamerTag} wins: 3 points`;
 }
 
-export default function ScoreFields({ form, fixture }) {
+export default function ScoreFields({ form, fixture, label }) {
   const home = useController({ control: form.control, name: 'homeGoals' });
   const away = useController({ control: form.control, name: 'awayGoals' });
   const error = home.fieldState.error ?? away.fieldState.error;
   const isComplete = Number.isInteger(home.field.value) && Number.isInteger(away.field.value);
   return (
-    <Field error={error}>
+    <Field label={label} error={error}>
       <View style={tw`mb-1 flex-row items-end gap-3`}>
         <GoalsInput gamerTag={fixture.homeGamerTag} controller={home} />
         <GoalsInput gamerTag={fixture.awayGamerTag} controller={away} />

@@ -4,6 +4,7 @@ import { useStandings } from '../../hooks/useTournaments';
 import { activateTournamentSchema } from '../../league/schemas/tournaments';
 import { formatDate } from '../../league/time';
 import { goBack } from '../../utils/navigation';
+import SpreadButton from '../members/SpreadButton';
 import { AppText, DataBoundary, Notice, SubmitButton } from '../ui';
 import MissingAvailabilityNotice from './MissingAvailabilityNotice';
 import MovesPreview from './MovesPreview';
@@ -33,6 +34,7 @@ export default function StartSeasonForm({ tournament }) {
           </AppText>
           <MissingAvailabilityNotice tournament={tournament} />
           <MovesPreview form={form} tournament={tournament} tables={tables} />
+          <SpreadButton tournament={tournament} />
           <SubmitButton form={form} label="Draw fixtures and start" />
         </>
       )}
