@@ -8,8 +8,10 @@ const RETRY_DELAY_MS = 10_000;
 
 /** One shared listener with its offline mirror. State is `{ data, error }`. */
 export class LiveQuery extends Observable {
-  constructor({ initialData, subscribeToServer, mirrorEntry, onStatusChange, onIdle }) {
-    super({ data: initialData, error: null });
+  /** `seed`, like a mirror entry, is `{ data, syncedAt }`: data and when the server sent it. */
+  constructor({ seed = { syncedAt: 0 }, subscribeToServer, mirrorEntry, onStatusChange, onIdle }) {
+    super({ data: seed.data, error: null });
+    this.syncedAt = seed.syncedAt;
     Object.assign(this, { subscribeToServer, mirrorEntry, onStatusChange, onIdle });
   }
 
@@ -42,23 +44,27 @@ export class LiveQuery extends Observable {
   }
 
   async restoreFromMirror() {
-    const data = await this.mirrorEntry.read();
-    const shouldRestore = this.state.data === undefined && !isPermissionDenied(this.state.error);
-    if (shouldRestore && data !== undefined) this.setState({ ...this.state, data });
+    const stored = await this.mirrorEntry.read();
+    if (!stored || this.hasServerAnswered || stored.syncedAt < this.syncedAt) return;
+    this.syncedAt = stored.syncedAt;
+    this.setState({ ...this.state, data: stored.data });
   }
 
   handleSnapshot = ({ data, isFromCache }) => {
     this.onStatusChange(isFromCache ? 'cached' : 'synced');
     // The SDK's memory cache is empty or partial, so it never replaces the mirror.
     if (isFromCache) return;
+    this.hasServerAnswered = true;
+    this.syncedAt = Date.now();
     // Unchanged documents keep their identity, so their rows don't re-render.
     this.setState({ data: replaceEqualDeep(this.state.data, data), error: null });
-    this.mirrorEntry.write(data);
+    this.mirrorEntry.write({ data, syncedAt: this.syncedAt });
   };
 
   handleError = (error) => {
     this.disconnect();
     if (isPermissionDenied(error)) {
+      this.hasServerAnswered = true;
       this.setState({ data: undefined, error });
       this.onStatusChange('denied');
       this.mirrorEntry.remove();

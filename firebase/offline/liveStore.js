@@ -1,3 +1,4 @@
+import maxBy from 'lodash/maxBy';
 import { LiveQuery } from './liveQuery';
 import { createMirror } from './mirror';
 import { Observable } from './observable';
@@ -46,25 +47,31 @@ export class LiveStore extends Observable {
       ? {
           ...entry,
           read: async () => undefined,
-          write: (data) => entry.write(data.slice(0, pageSize)),
+          write: ({ data, syncedAt }) => entry.write({ data: data.slice(0, pageSize), syncedAt }),
         }
       : entry;
   }
 
-  /** A document that a loaded list contains opens at once, and offline too. */
+  /** The newest copy of a document in the loaded lists, so that it opens at once and offline. */
   findListedDocument({ collection, id }) {
-    return [...this.queriesByKey]
+    const copies = [...this.queriesByKey]
       .filter(
         ([key, query]) =>
           Array.isArray(query.state.data) && JSON.parse(key).collection === collection,
       )
-      .flatMap(([, query]) => query.state.data)
-      .find((document) => document.id === id);
+      .map(([, { state, syncedAt }]) => ({
+        data: state.data.find((document) => document.id === id),
+        syncedAt,
+      }));
+    return maxBy(
+      copies.filter(({ data }) => data),
+      'syncedAt',
+    );
   }
 
   createQuery(key, spec) {
     const query = new LiveQuery({
-      initialData: spec.id ? this.findListedDocument(spec) : undefined,
+      seed: spec.id ? this.findListedDocument(spec) : undefined,
       subscribeToServer: (onData, onError) => this.subscribeToData(spec, onData, onError),
       mirrorEntry: this.getMirrorEntry(key, spec),
       // Any other listener may start from the cache while online, so only the profile's counts.

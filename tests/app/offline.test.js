@@ -55,6 +55,32 @@ test('a denied listener deletes its mirrored data', async () => {
   expect((await startQuery()).query.state.data).toBeUndefined();
 });
 
+const SOURCES = {
+  list: { spec: { collection: 'fixtures' }, data: [{ id: 'match', source: 'list' }] },
+  document: {
+    spec: { collection: 'fixtures', id: 'match' },
+    data: { id: 'match', source: 'document' },
+  },
+};
+
+test.each([
+  ['list', 'document'],
+  ['document', 'list'],
+])(
+  'offline, a match mirrored by its %s and later by its %s shows the later copy',
+  async (earlier, later) => {
+    for (const { spec, data } of [SOURCES[earlier], SOURCES[later]]) {
+      (await startQuery(spec)).emitData({ data, isFromCache: false });
+      await jest.advanceTimersByTimeAsync(1000);
+    }
+    const { store } = await startQuery(SOURCES.list.spec);
+    const query = store.getQuery(SOURCES.document.spec);
+    query.subscribe(() => {});
+    await flushPromises();
+    expect(query.state.data.source).toBe(later);
+  },
+);
+
 test('the mirror evicts its oldest entry', async () => {
   const mirror = createMirror(createAccountStorage('viewer'), 'lists', 2);
   const entries = ['first', 'second', 'third'].map(mirror.getEntry);
