@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import { PATHS } from '../../constants/paths';
-import { useSignOut } from '../../hooks/useSession';
 import LegalLinks from '../legal/LegalLinks';
+import SignOutTrigger from '../settings/SignOutTrigger';
 import { Button, EmptyState, Screen, ScrollBody, Wordmark } from '../ui';
 
 export default function SuspendedScreen() {
-  const signOut = useSignOut();
   return (
     <Screen isTab title={<Wordmark />}>
       <ScrollBody>
@@ -15,12 +14,7 @@ export default function SuspendedScreen() {
           title="This account is suspended"
           message="You can’t play or post. If you think it’s a mistake, contact support."
         >
-          <Button
-            label="Sign out"
-            variant="secondary"
-            isBusy={signOut.isPending}
-            onPress={signOut.run}
-          />
+          <SignOutTrigger label="Sign out" variant="secondary" />
           <Button
             label="Delete account"
             variant="softDanger"

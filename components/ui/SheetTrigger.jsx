@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { MAX_FONT_SCALE } from '../../constants/theme';
+import { MaxFontScaleContext } from '../../context/maxFontScale';
 import Button from './Button';
 import Sheet from './Sheet';
 
@@ -15,9 +17,12 @@ export default function SheetTrigger({
     <>
       <Control {...controlProps} onPress={() => setIsOpen(true)} />
       {isOpen && (
-        <Sheet title={sheetTitle} onClose={close}>
-          {renderPanel(close)}
-        </Sheet>
+        // A trigger in a header must not pass the header's smaller limit to its sheet.
+        <MaxFontScaleContext value={MAX_FONT_SCALE}>
+          <Sheet title={sheetTitle} onClose={close}>
+            {renderPanel(close)}
+          </Sheet>
+        </MaxFontScaleContext>
       )}
     </>
   );
