@@ -30,10 +30,6 @@ export function assertNotFinished(tournament) {
   assertRule(tournament.status !== 'finished', 'This tournament has ended.');
 }
 
-export function canRemoveEvidence(tournament, evidence, { userId, isModerator }) {
-  return evidence.uploaderId === userId || isAdmin(tournament, userId) || isModerator;
-}
-
 /** Why the admin `actorId` may not remove `userId`, or null when permitted. */
 export function getRemovalRefusal(tournament, actorId, userId) {
   if (isOwner(tournament, userId)) return 'The owner can’t be removed.';

@@ -23,7 +23,8 @@ export default function ProposalForm({ context }) {
       </Section>
       {fixture.scheduledAt > now && (
         <AppText variant="meta">
-          When a match is put off, nothing new is booked on its old day for the player who asked.
+          When a match moves to a later day, nothing new is booked on its old day for the player who
+          asked.
         </AppText>
       )}
     </>

@@ -3,11 +3,12 @@ import { View } from 'react-native';
 import { tw } from '../../constants/theme';
 import { useEvidence } from '../../hooks/useFixtures';
 import { useIsModerator } from '../../hooks/useModeration';
-import { canRemoveEvidence } from '../../league/roles';
+import { isFixtureActionAllowed } from '../../league/fixtures/permissions';
 import { Section } from '../ui';
 import EvidenceTile from './EvidenceTile';
 
-export default function EvidenceSection({ context: { fixture, tournament, userId } }) {
+export default function EvidenceSection({ context }) {
+  const { fixture } = context;
   const evidenceList = sortBy(useEvidence(fixture.id).data, 'createdAt');
   const isModerator = useIsModerator();
   if (evidenceList.length === 0) return null;
@@ -19,7 +20,11 @@ export default function EvidenceSection({ context: { fixture, tournament, userId
             key={evidence.id}
             fixture={fixture}
             evidence={evidence}
-            canRemove={canRemoveEvidence(tournament, evidence, { userId, isModerator })}
+            canRemove={isFixtureActionAllowed('removeEvidence', {
+              ...context,
+              evidence,
+              isModerator,
+            })}
           />
         ))}
       </View>

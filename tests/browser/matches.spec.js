@@ -152,9 +152,13 @@ test('an open proposal does not hide check-in', async ({ server, openPlayerPage 
   await ui.expectButton(await openPlayerPage(away, `/fixtures/${fixtureId}`), 'I’m here');
 });
 
-test('a player removes their own screenshot', async ({ server, openPlayerPage }) => {
+test('a player removes the screenshot of a withdrawn report', async ({
+  server,
+  openPlayerPage,
+}) => {
   const { home, fixtureId } = await createReportedMatch({ server });
   const page = await openPlayerPage(home, `/fixtures/${fixtureId}`);
+  await ui.tapButtons(page, 'Withdraw report', 'Withdraw');
   await ui.tapButtons(page, /^Remove the screenshot/, 'Remove screenshot');
   await ui.expectText(page, `Removed by ${home.gamerTag}`);
 });

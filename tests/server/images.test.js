@@ -120,9 +120,16 @@ test('an upload beyond the hourly limit is refused', async () => {
   );
 });
 
+test('a player cannot remove the screenshot of a pending report', async () => {
+  const { server, home } = await createReportedMatch();
+  const [{ id: evidenceId }] = await server.findDocuments('resultEvidence');
+  await assertRefused(home.callAction('removeEvidence', { evidenceId }), /settled or withdrawn/);
+});
+
 for (const role of ['uploader', 'admin', 'moderator']) {
   test(`the ${role} can delete a screenshot, and is recorded`, async () => {
-    const { server, home, owner } = await createReportedMatch();
+    const { server, home, owner, fixtureId } = await createReportedMatch();
+    await home.callAction('withdrawReport', { fixtureId });
     const moderator = await server.createPlayer('Moderator');
     await server.store.mergeFields('moderators', moderator.id, {});
     const [{ id: evidenceId }] = await server.findDocuments('resultEvidence');

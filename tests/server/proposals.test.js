@@ -103,6 +103,27 @@ test('a counter-proposal does not change who asked to postpone', async () => {
   assert.deepEqual(await bookOwnerFixtures(match), ['Tue 19 Jan, 20:00', 'Tue 12 Jan, 20:00']);
 });
 
+test('a later counter to an earlier time makes its author the one who postponed', async () => {
+  const match = await createBookedMatch();
+  const { home, away, fixtureId } = match;
+  const counter = { fixtureId, kickOff: PROPOSED_KICK_OFF, accept: true };
+  await home.callAction('proposeTime', { fixtureId, kickOff: '2027-01-12T18:00:00Z' });
+  await away.callAction('proposeTime', counter);
+  await home.callAction('answerProposal', counter);
+  assert.deepEqual(await bookOwnerFixtures(match), ['Tue 12 Jan, 20:00', 'Tue 19 Jan, 20:00']);
+});
+
+test('a move within the day leaves that day open for both players', async () => {
+  const match = await createBookedMatch();
+  const input = { fixtureId: match.fixtureId, kickOff: '2027-01-12T22:00:00Z', accept: true };
+  await match.home.callAction('proposeTime', input);
+  await match.away.callAction('answerProposal', input);
+  assert.deepEqual((await bookOwnerFixtures(match)).sort(), [
+    'Tue 12 Jan, 20:00',
+    'Tue 12 Jan, 20:30',
+  ]);
+});
+
 test('a proposal expires after 48 hours', async () => {
   const { server, getFixture } = await createProposal();
   await server.runDueWork('2027-01-13T12:00Z');

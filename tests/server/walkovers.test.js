@@ -57,6 +57,23 @@ test('a player who withdrew a proposal 2 hours before kick-off can claim', async
   assert.equal((await getFixture()).isWalkover, true);
 });
 
+test('replacing a proposal counts as withdrawing it', async () => {
+  const { home, fixtureId, callActionAt } = await createMatchDay();
+  await callActionAt('19:50', home, 'checkIn');
+  await home.callAction('proposeTime', { fixtureId, kickOff: '2027-01-13T20:00:00Z' });
+  await callActionAt('20:16', home, 'proposeTime');
+  await assertRefused(callActionAt('20:32', home, 'claimWalkover'), /withdrew/);
+});
+
+test('a proposal made and withdrawn after check-in closed leaves the claim open', async () => {
+  const { home, callActionAt, getFixture } = await createMatchDay();
+  await callActionAt('20:00', home, 'checkIn');
+  await callActionAt('20:15', home, 'proposeTime');
+  await callActionAt('20:20', home, 'withdrawProposal');
+  await callActionAt('20:21', home, 'claimWalkover');
+  assert.equal((await getFixture()).isWalkover, true);
+});
+
 test('a player whose report blocked the opponent’s check-in cannot claim', async () => {
   const { home, score, callActionAt } = await createMatchDay();
   await callActionAt('19:50', home, 'checkIn');

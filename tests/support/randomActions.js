@@ -108,6 +108,14 @@ function listOperations({ server, players, leagues }, state, random) {
       })),
     ],
     [1, defineFixtureCall('concedeFixture', hasStatus('scheduled', 'unscheduled'))],
+    [
+      1,
+      defineFixtureCall(
+        'withdrawProposal',
+        (fixture) => fixture.proposal,
+        ({ proposal }) => ({ actorId: proposal?.proposerId }),
+      ),
+    ],
     [3, defineFixtureCall('proposeTime', hasStatus('scheduled', 'unscheduled'))],
     [
       3,
