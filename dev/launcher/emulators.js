@@ -12,6 +12,9 @@ export const RUNTIME_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/.runtime');
 const EMULATOR_PORTS = omit(PORTS, 'app');
 const DEV_FUNCTIONS_ENTRY = new URL('../functions/index.js', import.meta.url);
 
+// Short of sustained load, the JVM's optimizing compiler and parallel collector cost more than they save.
+const LIGHT_LOAD_JAVA_OPTIONS = '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
+
 /** A firebase.json can't refer outside its directory, so each run gets a generated project. */
 function createProjectDirectory(listenHost, functionsEntry) {
   mkdirSync(RUNTIME_DIRECTORY, { recursive: true });
@@ -49,6 +52,7 @@ function createProjectDirectory(listenHost, functionsEntry) {
 export async function startEmulators({
   listenHost = LOOPBACK_HOST,
   functionsEntry = DEV_FUNCTIONS_ENTRY,
+  javaOptions = LIGHT_LOAD_JAVA_OPTIONS,
   extraArguments = [],
 } = {}) {
   assertEmulatorPrograms();
@@ -76,8 +80,7 @@ export async function startEmulators({
         FUNCTIONS_DISCOVERY_TIMEOUT: '120',
         // The emulator starts a 140 MB process for every concurrent invocation.
         FUNCTIONS_EMULATOR_PARALLEL: '6',
-        // On two cores, the JVM's optimizing compiler and parallel collector cost more than they save.
-        JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
+        JAVA_TOOL_OPTIONS: javaOptions,
         XDG_CONFIG_HOME: path.join(directory, 'config'),
       },
     },
