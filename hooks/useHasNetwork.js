@@ -1,11 +1,13 @@
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
-import { useEffect, useState } from 'react';
+import { useEffect, useReducer } from 'react';
 
 const OFFLINE_POLL_INTERVAL_MS = 3000;
 
 export function useHasNetwork() {
-  const [networkState, setNetworkState] = useState({});
-  const hasNetwork = networkState.isConnected !== false;
+  const [hasNetwork, setNetworkState] = useReducer(
+    (_, { isConnected }) => isConnected !== false,
+    true,
+  );
 
   // Subscribes only once: on iOS, removing the last listener cancels the native monitor for good.
   useEffect(() => {

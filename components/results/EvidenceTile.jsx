@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { tw } from '../../constants/theme';
+import { useIsModerator } from '../../hooks/useModeration';
 import { usePlayerSummary } from '../../hooks/usePlayers';
 import { formatScore, getGamerTag } from '../../league/fixtures/fixture';
+import { isFixtureActionAllowed } from '../../league/fixtures/permissions';
 import { AppText, ConfirmTrigger, Icon, ImageViewer, Thumbnail, Touchable } from '../ui';
 
 const PICTURE_CLASSES = 'mb-1 min-h-20 justify-center overflow-hidden rounded-xl bg-gray-200';
@@ -38,7 +40,10 @@ function RemovalNote({ removerId }) {
   );
 }
 
-export default function EvidenceTile({ fixture, evidence, canRemove }) {
+export default function EvidenceTile({ context, evidence }) {
+  const { fixture } = context;
+  const isModerator = useIsModerator();
+  const canRemove = isFixtureActionAllowed('removeEvidence', { ...context, evidence, isModerator });
   const gamerTag = getGamerTag(fixture, evidence.uploaderId);
   const entry = fixture.history[evidence.historyIndex];
   return (

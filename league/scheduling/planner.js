@@ -1,9 +1,9 @@
 import mapValues from 'lodash/mapValues.js';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS, QUARTER_HOUR_MS } from '../time.js';
 import { findOverlap, searchIntersections, roundUp } from './intervals.js';
 import { PlayerSchedule } from './playerSchedule.js';
 
-export const KICK_OFF_STEP_MS = 15 * MINUTE_MS;
+export const KICK_OFF_STEP_MS = QUARTER_HOUR_MS;
 export const MIN_NOTICE_MS = 2 * HOUR_MS;
 export const BOOKING_HORIZON_DAYS = 14;
 export const BOOKING_HORIZON_MS = BOOKING_HORIZON_DAYS * DAY_MS;
